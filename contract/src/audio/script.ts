@@ -1,7 +1,5 @@
 export type ScriptStep =
-  | { type: 'speech'; text: string }
-  | { type: 'pause'; durationSec: number }
-  | { type: 'bell' };
+  { type: 'speech'; text: string } | { type: 'pause'; durationSec: number } | { type: 'bell' };
 
 /** A cue that cannot be parsed. `lineNumber` is 1-based. */
 export class ScriptSyntaxError extends Error {

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+import { defineRoute } from '../route';
+
+export const healthRoutes = {
+  getHealth: defineRoute({
+    method: 'GET',
+    path: '/health',
+    summary: 'Check that the database answers',
+    access: 'open',
+    response: z.object({ status: z.literal('ok') }),
+  }),
+};
