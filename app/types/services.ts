@@ -1,0 +1,28 @@
+import type { ComponentType } from 'react';
+
+import type { ApiClient } from './api';
+import type {
+  Clock,
+  CrashReporter,
+  DateTimeInputProps,
+  DeviceCalendar,
+  DeviceLock,
+  FileSharing,
+  NetworkStatus,
+  TokenVault,
+} from './device';
+import type { KeyValueStore } from './storage';
+
+/** Everything that an entry point hands to the app. */
+export interface AppServices {
+  api: ApiClient;
+  calendar: DeviceCalendar;
+  clock: Clock;
+  crashReporter: CrashReporter;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  deviceLock: DeviceLock;
+  fileSharing: FileSharing;
+  keyValueStore: KeyValueStore;
+  network: NetworkStatus;
+  tokenVault: TokenVault;
+}
