@@ -1,0 +1,46 @@
+export const lightColors = {
+  page: '#FFFFFF',
+  card: '#FFFFFF',
+  sunken: '#F7F7F4',
+  hairline: '#ECECE8',
+  outline: '#85878C',
+  text: '#26262A',
+  textMuted: '#5E6066',
+  accent: '#F9AE3F',
+  onAccent: '#2B2117',
+  accentMuted: '#FFE2AD',
+  accentSoft: '#FFF4E0',
+  accentText: '#85510B',
+  inverse: '#26262A',
+  onInverse: '#FFFFFF',
+  done: '#2E7D53',
+  danger: '#B3382C',
+  dangerSoft: '#FCEDEA',
+  scrim: 'rgba(20, 31, 45, 0.5)',
+  shadow: 'rgba(38, 38, 42, 0.05)',
+};
+
+export type ColorRole = keyof typeof lightColors;
+export type Colors = Record<ColorRole, string>;
+
+export const darkColors: Colors = {
+  page: '#141F2D',
+  card: '#182536',
+  sunken: '#1D2B3C',
+  hairline: '#2B3B4F',
+  outline: '#7C8CA0',
+  text: '#F4F1EA',
+  textMuted: '#AEB9C6',
+  accent: '#F9AE3F',
+  onAccent: '#2B2117',
+  accentMuted: '#5E4824',
+  accentSoft: '#3A3020',
+  accentText: '#FFC86E',
+  inverse: '#F4F1EA',
+  onInverse: '#141F2D',
+  done: '#7FD0A0',
+  danger: '#FF9C90',
+  dangerSoft: '#3D2629',
+  scrim: 'rgba(4, 8, 14, 0.7)',
+  shadow: 'rgba(0, 0, 0, 0.2)',
+};
