@@ -1,0 +1,111 @@
+import type { VideoPlayer, VideoPlayerStatus } from 'expo-video';
+
+import type { AudioOutput, AudioSnapshot, AudioState } from '../../types/audio';
+
+const TIME_UPDATE_INTERVAL_SEC = 0.5;
+
+/** Turns expo-video's events, which differ by platform, into one sequence of snapshots. */
+export function createAudioOutput(player: VideoPlayer): AudioOutput {
+  const listeners = new Set<(snapshot: AudioSnapshot) => void>();
+  let playerStatus: VideoPlayerStatus = 'idle';
+  let positionSec = 0;
+  let latestRequestId = 0;
+  /** Null until a source has loaded. Events in that time belong to the previous source. */
+  let state: AudioState | null = null;
+
+  function publishState(nextState: AudioState): void {
+    if (state === null) {
+      return;
+    }
+    // Both are final: the pause that follows a failure or the end is not a pause by the user.
+    state = state === 'failed' || state === 'ended' ? state : nextState;
+    const { playbackRate } = player;
+    const snapshot = { state, positionSec, playbackRate, timestampMs: performance.now() };
+    listeners.forEach((listener) => listener(snapshot));
+  }
+
+  /** A player that is still loading, or has failed, reports 0 or NaN. */
+  function updatePosition(currentTime: number): void {
+    const isReliable = (state === 'playing' || state === 'paused') && playerStatus !== 'error';
+    if (isReliable && Number.isFinite(currentTime)) {
+      positionSec = currentTime;
+    }
+  }
+
+  function playLoadedSource(): void {
+    player.currentTime = positionSec;
+    player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
+    player.showNowPlayingNotification = true;
+    player.play();
+    state = playerStatus === 'error' ? 'failed' : 'buffering';
+    publishState(state);
+  }
+
+  player.addListener('timeUpdate', ({ currentTime }) => {
+    if (state !== null) {
+      updatePosition(currentTime);
+      publishState(state);
+    }
+  });
+
+  // A stall also clears `isPlaying`, but both platforms report the `loading` status first.
+  player.addListener('playingChange', ({ isPlaying }) => {
+    updatePosition(player.currentTime);
+    if (isPlaying) {
+      publishState('playing');
+    } else if (state === 'playing') {
+      publishState(playerStatus === 'loading' ? 'buffering' : 'paused');
+    }
+  });
+
+  player.addListener('statusChange', ({ status }) => {
+    playerStatus = status;
+    if (status === 'error') {
+      publishState('failed');
+    } else if (status === 'readyToPlay' && state === 'buffering') {
+      // A pause during a stall has no event of its own. Without one, `playingChange` follows.
+      publishState(player.playing ? 'playing' : 'paused');
+    }
+  });
+
+  player.addListener('playToEnd', () => {
+    updatePosition(player.currentTime);
+    publishState('ended');
+  });
+
+  return {
+    async start({ uri, title, artist }, startPositionSec) {
+      const requestId = ++latestRequestId;
+      state = null;
+      positionSec = startPositionSec;
+      playerStatus = 'idle';
+      await player.replaceAsync({ uri, metadata: { title, artist } });
+      if (requestId === latestRequestId) {
+        playLoadedSource();
+      }
+    },
+    async stop() {
+      latestRequestId += 1;
+      state = null;
+      player.pause();
+      // Android sends time updates even without a source.
+      player.timeUpdateEventInterval = 0;
+      player.showNowPlayingNotification = false;
+      await player.replaceAsync(null);
+    },
+    play: () => player.play(),
+    pause() {
+      player.pause();
+      updatePosition(player.currentTime);
+      publishState('paused');
+    },
+    seekTo(targetSec) {
+      positionSec = targetSec;
+      player.currentTime = targetSec;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
