@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import {
-  createTextSchema,
   daySchema,
   idSchema,
   instantSchema,
@@ -14,13 +13,17 @@ import { LIMITS } from '../limits';
 import { worksheetSchema } from './course';
 
 const ratingSchema = z.int().min(1).max(5);
-const noteTextSchema = createTextSchema(LIMITS.noteLength);
+
+/** Accepts every character, because the server stores personal records as encrypted JSON. */
+const noteTextSchema = z
+  .string()
+  .max(LIMITS.noteLength, `Please use ${LIMITS.noteLength} characters or fewer.`);
 
 /** Counts a person's attempts at one course, from 1. A re-take starts the next run. */
 const runSchema = z.int32().min(1).default(1);
 
 /** The fields that sync needs of every personal record. */
-export const personalRecordSchema = z.object({
+const personalRecordSchema = z.object({
   /** A UUID, or a natural key from `rules/recordIds` where two phones must agree on one record. */
   id: z.string().regex(/^[\w:-]{1,100}$/),
   updatedAt: instantSchema,

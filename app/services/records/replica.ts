@@ -1,0 +1,144 @@
+import type { PersonalRecord } from '@stillpond/contract/records/personal';
+import type { Synced } from '@stillpond/contract/records/synced';
+import { z } from 'zod';
+
+import type { Clock } from '../../types/device';
+import type { KeyValueStore, StoredCollection } from '../../types/storage';
+import type { Unsubscribe } from '../../types/subscription';
+import { createTaskQueue } from '../../utils/taskQueue';
+import { createCollection } from '../storage/collection';
+import type { EditContext } from './editRecord';
+import { mergeRecords } from './mergeRecords';
+import { createOutbox, type Outbox } from './outbox';
+
+const CURSOR_ID = 'cursor';
+/** The last group of a UUID: 48 random bits. */
+const WRITER_ID_LENGTH = 12;
+
+export interface ReplicaDependencies {
+  keyValueStore: KeyValueStore;
+  clock: Clock;
+  createId: () => string;
+}
+
+export interface ReplicaChange<Content> {
+  records: Synced<Content>[];
+  origin: 'local' | 'remote';
+}
+
+/** Returns the records to write, given the stored ones. */
+type UpdateRecords<Content> = (
+  storedRecords: ReadonlyMap<string, Synced<Content>>,
+  context: EditContext,
+) => Synced<Content>[];
+
+/**
+ * The phone's copy of one collection of one person's records. Operations run one at a time, and
+ * order their writes so that being killed between two of them never hides a record from sync.
+ */
+export class Replica<Content extends PersonalRecord> {
+  private readonly enqueue = createTaskQueue();
+  private readonly listeners = new Set<(change: ReplicaChange<Content>) => void>();
+  private readonly dependencies: ReplicaDependencies;
+  private readonly records: StoredCollection<Synced<Content>>;
+  private readonly syncState: StoredCollection<string>;
+  private readonly outbox: Outbox;
+  readonly schema: z.ZodType<Synced<Content>>;
+  /** Never stored, so that a cloned or restored phone cannot issue the same revision twice. */
+  private writerId: string | undefined;
+
+  constructor(name: string, schema: z.ZodType<Synced<Content>>, dependencies: ReplicaDependencies) {
+    const { keyValueStore } = dependencies;
+    this.dependencies = dependencies;
+    this.schema = schema;
+    this.records = createCollection(keyValueStore, name, schema);
+    this.syncState = createCollection(keyValueStore, `${name}/sync`, z.string());
+    this.outbox = createOutbox(createCollection(keyValueStore, `${name}/outbox`, z.literal(true)));
+  }
+
+  subscribe(listener: (change: ReplicaChange<Content>) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  read(id: string): Promise<Synced<Content> | undefined> {
+    return this.enqueue(() => this.records.read(id));
+  }
+
+  /** Includes tombstones. */
+  readAll(): Promise<Synced<Content>[]> {
+    return this.enqueue(async () => [...(await this.records.readAll()).values()]);
+  }
+
+  listPendingIds(): Promise<string[]> {
+    return this.enqueue(async () => [...(await this.outbox.getIds())]);
+  }
+
+  readCursor(): Promise<string | undefined> {
+    return this.enqueue(() => this.syncState.read(CURSOR_ID));
+  }
+
+  /** Changes the records with `ids` on this phone, and marks them for upload. */
+  update(ids: string[], updateRecords: UpdateRecords<Content>): Promise<Synced<Content>[]> {
+    return this.enqueue(async () => {
+      const storedRecords = await this.readForUpdate(ids);
+      this.writerId ??= this.dependencies.createId().slice(-WRITER_ID_LENGTH);
+      const context = { writerId: this.writerId, now: this.dependencies.clock.now() };
+      // Storage skips an invalid record on reading, so it must be refused here.
+      const records = updateRecords(storedRecords, context).map((item) => this.schema.parse(item));
+      await this.outbox.addIds(records.map((record) => record.id));
+      await this.write({ records, origin: 'local' });
+      return records;
+    });
+  }
+
+  /** Merges a page from the server. A record leaves the outbox once the server has all of it. */
+  applyPage(remoteRecords: Synced<Content>[], cursor: string): Promise<void> {
+    return this.enqueue(async () => {
+      const storedRecords = await this.readForUpdate(remoteRecords.map((record) => record.id));
+      const syncedIds: string[] = [];
+      const pendingIds: string[] = [];
+      const records = remoteRecords.map((remote) => {
+        const merged = mergeRecords(storedRecords.get(remote.id) ?? remote, remote);
+        (merged === remote ? syncedIds : pendingIds).push(remote.id);
+        return merged;
+      });
+      await this.outbox.addIds(pendingIds);
+      await this.write({ records, origin: 'remote' });
+      // Only the new cursor can detect that a restored server has lost these records.
+      await this.syncState.write(CURSOR_ID, cursor);
+      await this.outbox.removeIds(syncedIds);
+    });
+  }
+
+  markAllPending(): Promise<void> {
+    return this.enqueue(async () => this.outbox.addIds(await this.records.listIds()));
+  }
+
+  /** Removes records from this phone only. The next sync fetches the collection from the start. */
+  evict(shouldEvict: (id: string, isPending: boolean) => boolean): Promise<void> {
+    return this.enqueue(async () => {
+      const pendingIds = await this.outbox.getIds();
+      const allIds = new Set([...(await this.records.listIds()), ...pendingIds]);
+      const ids = [...allIds].filter((id) => shouldEvict(id, pendingIds.has(id)));
+      // This writer's counters leave with the records, so it must not write again.
+      this.writerId = undefined;
+      await this.syncState.remove([CURSOR_ID]);
+      await this.records.remove(ids);
+      await this.outbox.removeIds(ids);
+    });
+  }
+
+  /** Unlike `readMany`, rejects on a failed read, so that an unread record is never overwritten. */
+  private async readForUpdate(ids: string[]): Promise<Map<string, Synced<Content>>> {
+    const records = await Promise.all(ids.map((id) => this.records.read(id)));
+    return new Map(records.flatMap((record) => (record ? [[record.id, record]] : [])));
+  }
+
+  private async write(change: ReplicaChange<Content>): Promise<void> {
+    if (change.records.length > 0) {
+      await this.records.writeMany(change.records.map((record) => [record.id, record]));
+      this.listeners.forEach((listener) => listener(change));
+    }
+  }
+}
