@@ -1,4 +1,4 @@
-import type { VideoPlayer, VideoPlayerStatus } from 'expo-video';
+import type { VideoPlayer } from 'expo-video';
 
 import type { AudioOutput, AudioSnapshot, AudioState } from '../../types/audio';
 
@@ -7,7 +7,7 @@ const TIME_UPDATE_INTERVAL_SEC = 0.5;
 /** Turns expo-video's events, which differ by platform, into one sequence of snapshots. */
 export function createAudioOutput(player: VideoPlayer): AudioOutput {
   const listeners = new Set<(snapshot: AudioSnapshot) => void>();
-  let playerStatus: VideoPlayerStatus = 'idle';
+  let hasError = false;
   let positionSec = 0;
   let latestRequestId = 0;
   /** Null until a source has loaded. Events in that time belong to the previous source. */
@@ -26,7 +26,7 @@ export function createAudioOutput(player: VideoPlayer): AudioOutput {
 
   /** A player that is still loading, or has failed, reports 0 or NaN. */
   function updatePosition(currentTime: number): void {
-    const isReliable = (state === 'playing' || state === 'paused') && playerStatus !== 'error';
+    const isReliable = state === 'playing' || state === 'paused';
     if (isReliable && Number.isFinite(currentTime)) {
       positionSec = currentTime;
     }
@@ -37,11 +37,15 @@ export function createAudioOutput(player: VideoPlayer): AudioOutput {
     player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
     player.showNowPlayingNotification = true;
     player.play();
-    state = playerStatus === 'error' ? 'failed' : 'buffering';
+    state = hasError ? 'failed' : 'buffering';
     publishState(state);
   }
 
   player.addListener('timeUpdate', ({ currentTime }) => {
+    // iOS can report `loading` and play on.
+    if (state === 'buffering' && player.playing && currentTime > positionSec) {
+      publishState('playing');
+    }
     if (state !== null) {
       updatePosition(currentTime);
       publishState(state);
@@ -54,14 +58,17 @@ export function createAudioOutput(player: VideoPlayer): AudioOutput {
     if (isPlaying) {
       publishState('playing');
     } else if (state === 'playing') {
-      publishState(playerStatus === 'loading' ? 'buffering' : 'paused');
+      publishState('paused');
     }
   });
 
   player.addListener('statusChange', ({ status }) => {
-    playerStatus = status;
-    if (status === 'error') {
+    hasError = status === 'error';
+    if (hasError) {
       publishState('failed');
+    } else if (status === 'loading' && state === 'playing') {
+      updatePosition(player.currentTime);
+      publishState('buffering');
     } else if (status === 'readyToPlay' && state === 'buffering') {
       // A pause during a stall has no event of its own. Without one, `playingChange` follows.
       publishState(player.playing ? 'playing' : 'paused');
@@ -78,7 +85,7 @@ export function createAudioOutput(player: VideoPlayer): AudioOutput {
       const requestId = ++latestRequestId;
       state = null;
       positionSec = startPositionSec;
-      playerStatus = 'idle';
+      hasError = false;
       await player.replaceAsync({ uri, metadata: { title, artist } });
       if (requestId === latestRequestId) {
         playLoadedSource();
