@@ -1,0 +1,89 @@
+import DeleteOutlineRounded from '@mui/icons-material/DeleteOutlineRounded';
+import { Box, Button, Link, Typography } from '@mui/material';
+import { ADMIN_API_PATH } from '@stillpond/contract/routes/admin/list';
+import type { Usage } from '@stillpond/contract/routes/admin/resource';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useDataProvider } from 'react-admin';
+import { Link as RouterLink } from 'react-router';
+
+import { sendHttpRequest } from '../../api/http';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { QueryResult } from '../QueryResult';
+import { useResourceName } from '../useResourceName';
+import { useFinishEditing } from './useFinishEditing';
+
+interface DeleteButtonProps {
+  id: string;
+  name: string;
+  /** Says what deleting the record does. */
+  message: string;
+}
+
+/** Deletes a record after confirmation, or lists where it is still used. */
+export function DeleteButton(props: DeleteButtonProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button color="error" startIcon={<DeleteOutlineRounded />} onClick={() => setIsOpen(true)}>
+        Delete
+      </Button>
+      {isOpen && <DeleteDialog {...props} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+function DeleteDialog({
+  id,
+  name,
+  message,
+  onClose,
+}: DeleteButtonProps & { onClose: () => void }): ReactElement {
+  const resource = useResourceName();
+  const dataProvider = useDataProvider();
+  const finishEditing = useFinishEditing();
+  const url = `${ADMIN_API_PATH}/${resource}/${id}/usages`;
+  const usages = useQuery({
+    queryKey: [url],
+    queryFn: async () => (await sendHttpRequest<{ items: Usage[] }>({ url })).items,
+    gcTime: 0,
+  });
+
+  async function deleteRecord(): Promise<void> {
+    await dataProvider.delete(resource, { id });
+    finishEditing('Deleted.', `/${resource}`);
+  }
+
+  const isInUse = Boolean(usages.data?.length);
+  return (
+    <ConfirmDialog
+      title={isInUse ? `“${name}” is still in use` : `Delete “${name}”?`}
+      confirmLabel={usages.data && !isInUse ? 'Delete' : undefined}
+      cancelLabel={isInUse ? 'Close' : 'Keep it'}
+      isDestructive
+      onConfirm={deleteRecord}
+      onClose={onClose}
+    >
+      <QueryResult query={usages}>
+        {(items) => (isInUse ? <UsageList usages={items} /> : message)}
+      </QueryResult>
+    </ConfirmDialog>
+  );
+}
+
+function UsageList({ usages }: { usages: Usage[] }): ReactElement {
+  return (
+    <>
+      <Typography>It can be deleted once it is no longer used here:</Typography>
+      <Box component="ul" sx={{ m: 0, pl: 2.5 }}>
+        {usages.map(({ label, path }) => (
+          <Box component="li" key={`${path} ${label}`} sx={{ py: 0.5 }}>
+            <Link component={RouterLink} to={path}>
+              {label}
+            </Link>
+          </Box>
+        ))}
+      </Box>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { Card, Stack, Typography } from '@mui/material';
+import { PUBLISH_NOW } from '@stillpond/contract/routes/admin/publishing';
+import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { SubmitButton } from './SubmitButton';
+import { SubmitError } from './SubmitError';
+import { UnsavedWorkGuard } from './UnsavedWorkGuard';
+import { useHasUnsavedChanges } from './useHasUnsavedChanges';
+
+export interface SaveBarProps {
+  /** Defaults to "Save", "Save draft" or "Publish", by the form's `publishedAt`. */
+  saveLabel?: string;
+  secondaryActions?: ReactNode;
+}
+
+export function SaveBar({ saveLabel, secondaryActions }: SaveBarProps): ReactElement {
+  const hasUnsavedChanges = useHasUnsavedChanges();
+  const publishedAt: unknown = useWatch({ name: 'publishedAt' });
+  return (
+    <Card
+      sx={{
+        position: 'sticky',
+        bottom: 12,
+        zIndex: 'appBar',
+        p: 1.5,
+        boxShadow: '0 4px 20px rgb(0 0 0 / 12%)',
+      }}
+    >
+      <Stack spacing={1.5}>
+        <SubmitError />
+        <Stack direction="row" spacing={1.5} sx={{ flexWrap: 'wrap', alignItems: 'center' }}>
+          {secondaryActions}
+          <Typography variant="caption" color="textSecondary" sx={{ ml: 'auto' }}>
+            {hasUnsavedChanges && 'Not saved yet'}
+          </Typography>
+          <SubmitButton label={saveLabel ?? getSaveLabel(publishedAt)} />
+        </Stack>
+      </Stack>
+      {hasUnsavedChanges && <UnsavedWorkGuard />}
+    </Card>
+  );
+}
+
+function getSaveLabel(publishedAt: unknown): string {
+  if (publishedAt === PUBLISH_NOW) return 'Publish';
+  return publishedAt === null ? 'Save draft' : 'Save';
+}

@@ -1,0 +1,7 @@
+import { Resource } from 'react-admin';
+
+export const communityRoutes = (
+  <>
+    <Resource name="inbox" />
+  </>
+);

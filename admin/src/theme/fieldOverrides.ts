@@ -1,0 +1,54 @@
+import type { ThemeOptions } from '@mui/material';
+
+import type { Colors } from './colors';
+import { RADIUS } from './radius';
+
+/** Form fields, with the label above the outline as in the app. */
+export function createFieldOverrides(colors: Colors): ThemeOptions['components'] {
+  const fieldProps = {
+    variant: 'outlined',
+    size: 'small',
+    margin: 'none',
+    fullWidth: true,
+  } as const;
+  return {
+    MuiTextField: { defaultProps: fieldProps },
+    MuiFormControl: { defaultProps: fieldProps },
+    MuiAutocomplete: { defaultProps: { fullWidth: true } },
+    MuiFormLabel: {
+      styleOverrides: {
+        root: { marginBottom: 6, color: colors.text, fontSize: '0.875rem', fontWeight: 600 },
+      },
+    },
+    MuiInputLabel: {
+      defaultProps: { shrink: true },
+      styleOverrides: {
+        root: { position: 'static', maxWidth: '100%', transform: 'none', whiteSpace: 'normal' },
+      },
+    },
+    MuiOutlinedInput: {
+      styleOverrides: {
+        root: { minHeight: 44, borderRadius: RADIUS.control, backgroundColor: colors.card },
+        input: {
+          '&::placeholder': { color: colors.mutedText, opacity: 1 },
+          '&&:focus-visible': { outline: 'none' },
+        },
+        notchedOutline: { top: 0, borderColor: colors.fieldOutline, legend: { display: 'none' } },
+      },
+    },
+    MuiFormHelperText: {
+      styleOverrides: { root: { marginInline: 0, fontSize: '0.8125rem', lineHeight: 1.45 } },
+    },
+    RaSelectInput: { styleOverrides: { root: { minWidth: 0, margin: 0 } } },
+    RaCheckboxGroupInput: {
+      styleOverrides: {
+        root: { margin: 0, '& .RaCheckboxGroupInput-label': { transform: 'none' } },
+      },
+    },
+    RaRadioButtonGroupInput: {
+      styleOverrides: {
+        root: { margin: 0, '& .RaRadioButtonGroupInput-label': { transform: 'none' } },
+      },
+    },
+  };
+}
