@@ -13,3 +13,6 @@ export const MIN_TARGET_SIZE = 44;
 
 /** The minimum height of buttons and fields. */
 export const CONTROL_HEIGHT = 54;
+
+/** The room kept between the caret and the keyboard, for the field's error and its button. */
+export const KEYBOARD_CLEARANCE = 132;

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { Rect } from 'react-native-svg';
+
+import type { ScenePalette } from '../../../constants/artColors';
+
+interface CoverBackdropProps {
+  palette: ScenePalette;
+  /** The y coordinate at which the sky ends, from 0 to 80. */
+  waterline: number;
+}
+
+export function CoverBackdrop({ palette, waterline }: CoverBackdropProps): ReactElement {
+  return (
+    <>
+      <Rect width={80} height={80} fill={palette.sky} />
+      <Rect y={waterline} width={80} height={80 - waterline} fill={palette.water} />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { type Control, Controller, type FieldPath, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A `TextField` whose value, error and focus belong to a react-hook-form form. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          ref={field.ref}
+          value={field.value ?? ''}
+          error={fieldState.error?.message}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+          {...fieldProps}
+        />
+      )}
+    />
+  );
+}
