@@ -2,6 +2,7 @@ import { account } from './en/account';
 import { common } from './en/common';
 import { community } from './en/community';
 import { contact } from './en/contact';
+import { errors } from './en/errors';
 import { help } from './en/help';
 import { home } from './en/home';
 import { journal } from './en/journal';
@@ -19,6 +20,7 @@ export const resources = {
     common,
     community,
     contact,
+    errors,
     help,
     home,
     journal,

@@ -1,7 +1,7 @@
 import type { Route, RouteInput, RouteResponse } from '@stillpond/contract/route';
 
 export interface RequestOptions {
-  /** Replaces the session's token. A request with its own token is never renewed and repeated. */
+  /** Replaces the session's token. Such a request is never repeated under a renewed token. */
   token?: string | null;
   signal?: AbortSignal;
 }
@@ -15,8 +15,8 @@ export type RequestArguments<R extends Route> = keyof RouteInput<R> extends neve
 export interface ApiCredentials {
   getToken: () => Promise<string | null>;
   /** Returns the token that replaces `rejectedToken`, or null when there is none to be had. */
-  renewToken: (rejectedToken: string | null) => Promise<string | null>;
-  reportRevocation: (rejectedToken: string | null) => Promise<void>;
+  renewToken: (rejectedToken: string) => Promise<string | null>;
+  reportRevocation: (rejectedToken: string) => Promise<void>;
 }
 
 export interface SocketListeners {

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { ApiClient } from './api';
+import type { AudioOutput } from './audio';
 import type {
   Clock,
   CrashReporter,
@@ -11,16 +12,19 @@ import type {
   NetworkStatus,
   TokenVault,
 } from './device';
+import type { DownloadStore } from './downloads';
 import type { KeyValueStore } from './storage';
 
 /** Everything that an entry point hands to the app. */
 export interface AppServices {
   api: ApiClient;
+  audioOutput: AudioOutput;
   calendar: DeviceCalendar;
   clock: Clock;
   crashReporter: CrashReporter;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   deviceLock: DeviceLock;
+  downloadStore: DownloadStore;
   fileSharing: FileSharing;
   keyValueStore: KeyValueStore;
   network: NetworkStatus;

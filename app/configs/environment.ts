@@ -1,0 +1,8 @@
+/** The bundler inlines the variable, so the address is fixed when the app is built. */
+export function getApiUrl(): string {
+  const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
+  if (typeof apiUrl !== 'string' || apiUrl === '') {
+    throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+  }
+  return apiUrl.trim();
+}

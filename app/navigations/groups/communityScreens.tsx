@@ -1,0 +1,3 @@
+import type { ScreenGroup } from '../RootStack';
+
+export const communityScreens: ScreenGroup = {};

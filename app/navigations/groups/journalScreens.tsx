@@ -1,0 +1,3 @@
+import type { ScreenGroup } from '../RootStack';
+
+export const journalScreens: ScreenGroup = {};

@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import type { HomeStackParamList } from '../../types/navigation/homeStack';
+import { STACK_SCREEN_OPTIONS } from '../screenOptions';
+
+const Stack = createNativeStackNavigator<HomeStackParamList>();
+
+export function HomeStackNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      <Stack.Screen name="HomeTab">{() => null}</Stack.Screen>
+    </Stack.Navigator>
+  );
+}

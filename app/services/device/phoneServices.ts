@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { getApiUrl } from '../../configs/environment';
+import type { AppServices } from '../../types/services';
+import { createApiClient } from '../apiClient';
+import { createAudioOutput } from './audioOutput';
+import { createAudioPlayer } from './audioPlayer';
+import { calendar } from './calendar';
+import { clock } from './clock';
+import { createCrashReporter } from './crashReporter';
+import { DateTimeInput } from './DateTimeInput';
+import { deviceLock } from './deviceLock';
+import { createDownloadStore } from './downloadStore';
+import { createFileSharing } from './fileSharing';
+import { network } from './network';
+import { tokenVault } from './tokenVault';
+
+export function createPhoneServices(): AppServices {
+  return {
+    crashReporter: createCrashReporter(),
+    api: createApiClient({ baseUrl: getApiUrl() }),
+    audioOutput: createAudioOutput(createAudioPlayer()),
+    calendar,
+    clock,
+    DateTimeInput,
+    deviceLock,
+    downloadStore: createDownloadStore(),
+    fileSharing: createFileSharing(),
+    keyValueStore: AsyncStorage,
+    network,
+    tokenVault,
+  };
+}

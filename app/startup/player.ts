@@ -1,0 +1,3 @@
+import type { StartupTask } from '../types/startup';
+
+export const playerStartup: StartupTask = {};

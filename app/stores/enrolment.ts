@@ -1,0 +1,91 @@
+import { PROFILE_ID } from '@stillpond/contract/rules/recordIds';
+
+import { validateCode } from '../services/accessService';
+import { type CourseChoice, getDefaultChoice } from '../utils/courseChoice';
+import type { CurrentCourse } from '../utils/currentCourse';
+import { getToday } from './clockStore';
+import { saveList, useContentStore } from './contentStore';
+import { getCurrentCourse } from './currentCourse';
+import { practiceSessionStore, profileStore, surveyStore } from './recordStores';
+import { UNKNOWN_VERSION } from './refreshStore';
+import { getToken, grantAccess, selectIsSignedIn, useSessionStore } from './sessionStore';
+
+/** The profile holds one course only, so the history tells which run any other had reached. */
+async function findLatestRun(courseId: string): Promise<number> {
+  const stores = [profileStore, practiceSessionStore, surveyStore];
+  await Promise.all(stores.map((store) => store.load()));
+  return stores
+    .flatMap<{ courseId: string | null; run: number }>((store) => store.getState().listRecords())
+    .filter((record) => record.courseId === courseId)
+    .reduce((latestRun, { run }) => Math.max(latestRun, run), 1);
+}
+
+/** A re-take starts the next run, so that earlier runs keep their history. */
+export async function chooseCourse(choice: CourseChoice, { isRetake = false } = {}): Promise<void> {
+  const profile = await profileStore.read(PROFILE_ID);
+  const latestRun = await findLatestRun(choice.courseId);
+  await profileStore.save({
+    ...choice,
+    id: PROFILE_ID,
+    run: isRetake ? latestRun + 1 : latestRun,
+    reminderTime: profile?.reminderTime ?? null,
+    automatic: false,
+  });
+}
+
+/** Starts a person who has no profile on their code's default course. */
+export async function ensureProfile(): Promise<void> {
+  const { status, getRecord } = profileStore.getState();
+  const content = useContentStore.getState();
+  // Courses can arrive before the group that sets their start date.
+  const choice = content.versions.groups && getDefaultChoice(content, getToday());
+  if (choice && status === 'ready' && !getRecord(PROFILE_ID)) {
+    await profileStore.save({
+      ...choice,
+      id: PROFILE_ID,
+      run: 1,
+      reminderTime: null,
+      automatic: true,
+    });
+  }
+}
+
+/** Follows a new group, or moves off a course that the new code does not unlock. */
+async function adaptProfileToCode(previous: CurrentCourse | null): Promise<void> {
+  const content = useContentStore.getState();
+  const [group] = content.groups;
+  const defaultChoice = getDefaultChoice(content, getToday());
+  const isNewGroup = group !== undefined && group.id !== previous?.group?.id;
+
+  if (defaultChoice && (isNewGroup || !getCurrentCourse())) {
+    const isRetake =
+      previous?.course.id === defaultChoice.courseId &&
+      (previous.group !== null || previous.position.phase === 'after');
+    await chooseCourse(defaultChoice, { isRetake });
+  } else if (!group && previous?.group && previous.schedule) {
+    // The start date was the group's, and must outlast it.
+    const { startDate } = previous.schedule;
+    await chooseCourse({
+      courseId: previous.course.id,
+      mode: 'weekly',
+      startDate,
+      manualWeek: null,
+    });
+  }
+}
+
+/** Rejects with `code_not_recognised` when the server refuses `code`, and then changes nothing. */
+export async function joinWithCode(code: string): Promise<void> {
+  const session = useSessionStore.getState();
+  const memberToken = selectIsSignedIn(session) ? await getToken() : null;
+  const grant = await validateCode({ code, installId: session.installId }, memberToken);
+
+  const previousCourse = getCurrentCourse();
+  const hasProfile = (await profileStore.read(PROFILE_ID)) !== undefined;
+  await Promise.all([
+    saveList('groups', UNKNOWN_VERSION, grant.group ? [grant.group] : []),
+    saveList('courses', UNKNOWN_VERSION, grant.courses),
+  ]);
+  await (hasProfile ? adaptProfileToCode(previousCourse) : ensureProfile());
+  await grantAccess(code, grant.token);
+}

@@ -1,0 +1,7 @@
+import type { ParamList } from './paramList';
+
+export type AccountRoutes = ParamList<{
+  Register: undefined;
+  SignIn: undefined;
+  Account: undefined;
+}>;

@@ -1,0 +1,5 @@
+import type { ParamList } from './paramList';
+
+export type PracticeStackParamList = ParamList<{
+  PracticeTab: undefined;
+}>;

@@ -1,0 +1,7 @@
+import { createApp } from '@stillpond/app/App';
+import { createPhoneServices } from '@stillpond/app/services/device/phoneServices';
+import type { ComponentType } from 'react';
+
+export function createDevApp(): ComponentType {
+  return createApp(createPhoneServices());
+}

@@ -1,0 +1,37 @@
+import type { KeyValueStore } from '@stillpond/app/types/storage';
+
+const MAX_ROW_BYTES = 2 * 1024 * 1024;
+
+/** Refuses rows over 2 MB, which AsyncStorage on Android could never read back. */
+export class FakeKeyValueStore implements KeyValueStore {
+  readonly rows = new Map<string, string>();
+  /** While true, every write rejects. */
+  isFull = false;
+  /** A read that includes one of these keys rejects. */
+  readonly unreadableKeys = new Set<string>();
+
+  getAllKeys = async () => [...this.rows.keys()];
+
+  getItem = async (key: string) => this.readRow(key);
+
+  multiGet = async (keys: string[]) => keys.map((key) => [key, this.readRow(key)] as const);
+
+  multiSet = async (rows: [string, string][]) => {
+    if (this.isFull) {
+      throw new Error('database or disk is full');
+    }
+    if (rows.some(([, value]) => Buffer.byteLength(value) > MAX_ROW_BYTES)) {
+      throw new Error('Row too big to fit into CursorWindow');
+    }
+    rows.forEach(([key, value]) => this.rows.set(key, value));
+  };
+
+  multiRemove = async (keys: string[]) => keys.forEach((key) => this.rows.delete(key));
+
+  private readRow(key: string) {
+    if (this.unreadableKeys.has(key)) {
+      throw new Error(`Cannot read row "${key}"`);
+    }
+    return this.rows.get(key) ?? null;
+  }
+}

@@ -1,0 +1,6 @@
+import type { FakeServer } from '../FakeServer';
+
+/** Returns the state that tests may read and change. */
+export function registerAccountHandlers(server: FakeServer) {
+  return { server };
+}
