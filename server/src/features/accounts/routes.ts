@@ -1,0 +1,3 @@
+import type { Server } from '../../platform/server';
+
+export function registerAccountRoutes(_server: Server): void {}

@@ -1,0 +1,3 @@
+import type { Server } from '../../platform/server';
+
+export function registerSyncRoutes(_server: Server): void {}

@@ -1,0 +1,3 @@
+import type { Server } from '../../platform/server';
+
+export function registerUploadRoutes(_server: Server): void {}

@@ -1,0 +1,22 @@
+import { once } from 'node:events';
+
+import { migrateDatabase } from './migrations/migrate';
+import { parseConfig, readEnvironment } from './platform/config';
+import { exitWithError } from './platform/exit';
+import { startServer } from './startServer';
+
+const DRAIN_TIMEOUT_MS = 25_000;
+
+try {
+  const config = parseConfig(readEnvironment());
+  await migrateDatabase(config.databaseUrl);
+  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const server = await startServer(config);
+
+  await stopSignal;
+  server.http.log.info('Finishing the requests in progress');
+  setTimeout(() => server.http.server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
+  await server.stop();
+} catch (error) {
+  exitWithError(error);
+}
