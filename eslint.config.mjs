@@ -38,7 +38,14 @@ const appLayerZones = APP_LAYERS.slice(0, -1).map((layer, index) => ({
 }));
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/test-results', '{app,dev}/{android,ios}', 'dev/.data']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/test-results',
+    '{app,dev}/{android,ios}',
+    'dev/.data',
+    'server/src/platform/database/schema.ts',
+  ]),
   js.configs.recommended,
   tseslint.configs.strictTypeChecked,
   tseslint.configs.stylisticTypeChecked,
