@@ -1,0 +1,45 @@
+import { registerAacEncoder } from '@mediabunny/aac-encoder';
+import {
+  Conversion,
+  type ConversionAudioOptions,
+  FilePathTarget,
+  type Input,
+  type InputAudioTrack,
+  Mp4OutputFormat,
+  Output,
+  Quality,
+} from 'mediabunny';
+import pLimit from 'p-limit';
+
+const BITS_PER_SECOND = 64_000;
+const PHONE_SAMPLE_RATES = [16_000, 22_050, 24_000, 32_000, 44_100, 48_000];
+const FALLBACK_SAMPLE_RATE = 48_000;
+const WRITE_CHUNK_BYTES = 1024 * 1024;
+
+/** Each conversion starts an encoder thread, so queueing them bounds CPU and memory use. */
+const runExclusively = pLimit(1);
+
+registerAacEncoder();
+
+/** Writes `input` as mono AAC in an M4A file whose index precedes the audio. */
+export function compressToAac(input: Input, outputPath: string): Promise<void> {
+  return runExclusively(async () => {
+    const output = new Output({
+      format: new Mp4OutputFormat({ fastStart: 'reserve' }),
+      target: new FilePathTarget(outputPath, { chunkSize: WRITE_CHUNK_BYTES }),
+    });
+    const conversion = await Conversion.init({ input, output, audio: getAudioOptions, tags: {} });
+    await conversion.execute();
+  });
+}
+
+async function getAudioOptions(track: InputAudioTrack): Promise<ConversionAudioOptions> {
+  // The resampler has no low-pass filter, so a rate that phones can play is left as it is.
+  const sampleRate = await track.getSampleRate();
+  return {
+    codec: 'aac',
+    quality: new Quality({ bitrate: BITS_PER_SECOND }),
+    numberOfChannels: 1,
+    sampleRate: PHONE_SAMPLE_RATES.includes(sampleRate) ? sampleRate : FALLBACK_SAMPLE_RATE,
+  };
+}
