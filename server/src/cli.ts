@@ -2,6 +2,7 @@ import { Command } from 'commander';
 
 import { registerChangeSecretCommand } from './commands/changeSecret';
 import { registerCreateOwnerCommand } from './commands/createOwner';
+import { registerPackCommands } from './commands/packs';
 import { exitWithError } from './platform/exit';
 
 const program = new Command('npm run admin --')
@@ -9,6 +10,7 @@ const program = new Command('npm run admin --')
   .showHelpAfterError();
 
 registerCreateOwnerCommand(program);
+registerPackCommands(program);
 registerChangeSecretCommand(program);
 
 await program.parseAsync().catch(exitWithError);

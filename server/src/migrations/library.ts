@@ -88,6 +88,8 @@ export async function createLibraryTables(db: Kysely<unknown>): Promise<void> {
       table_name text not null,
       slug text not null,
       record_id uuid not null unique,
+      -- Null for a record that was made in the console and named by an export.
+      pack_name text,
       imported_version integer,
       checksum text,
       primary key (table_name, slug)
