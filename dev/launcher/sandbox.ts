@@ -1,13 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { migrateDatabase } from '@stillpond/server/migrations/migrate';
 
 import { Mailbox } from '../mailbox/mailbox';
+import { findFreePort } from './ports';
 import { createTemporaryDatabase, type TemporaryDatabase } from './postgres';
 
 /** Everything that a throwaway server needs around it, for tests and benchmarks. */
@@ -44,12 +43,4 @@ export async function createSandbox(template?: string): Promise<Sandbox> {
       await rm(mediaDirectory, { recursive: true, force: true });
     },
   };
-}
-
-export async function findFreePort(): Promise<number> {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
 }

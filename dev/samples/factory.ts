@@ -138,11 +138,8 @@ export class Factory {
     table: Table,
     values: InsertObject<DB, Table>,
   ): Row<Table> {
-    return this.context.db
-      .insertInto(table)
-      .values(values)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    const query = this.context.db.insertInto(table).values(values).returningAll();
+    return query.executeTakeFirstOrThrow() as Row<Table>;
   }
 }
 
