@@ -14,7 +14,7 @@ import { addSampleTeaching } from './teaching';
 
 export const SAMPLE_CODES = { oneCourse: 'K7M4-QX9D', allCourses: 'W3PN-8HTR' };
 
-/** Adds the starter library and sample people, once. A database that is in use gets nothing. */
+/** Imports the starter library, and adds sample people to a database that has none of its own. */
 export async function addSampleData(config: Config): Promise<void> {
   const context = {
     config,
@@ -23,8 +23,9 @@ export async function addSampleData(config: Config): Promise<void> {
   };
   const db = createDatabase(config.databaseUrl);
   try {
-    if (await isInUse(db)) return;
+    // Repeating the import restores the media files when a new clone finds an existing database.
     await importPack({ ...context, db }, STARTER_PACK_DIRECTORY);
+    if (await isInUse(db)) return;
     await db.transaction().execute((transaction) => addPeople({ ...context, db: transaction }));
   } finally {
     await db.destroy();
