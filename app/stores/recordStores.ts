@@ -16,5 +16,5 @@ export const noteStore = createRecordStore('notes');
  * person. Draft ids must be random, because a guest's drafts join the member's at sign-in.
  */
 export function openDrafts<Draft>(schema: z.ZodType<Draft>): StoredCollection<Draft> {
-  return getRecordScope().openLocalCollection('drafts', schema);
+  return getRecordScope().openDrafts(schema);
 }

@@ -7,6 +7,13 @@ export interface Outbox {
   removeIds: (ids: readonly string[]) => Promise<void>;
 }
 
+/** For a guest, who uploads nothing. Signing in marks all of a guest's records for upload. */
+export const EMPTY_OUTBOX: Outbox = {
+  getIds: () => Promise.resolve(new Set()),
+  addIds: () => Promise.resolve(),
+  removeIds: () => Promise.resolve(),
+};
+
 /** Calls must not overlap. */
 export function createOutbox(markers: StoredCollection<true>): Outbox {
   let cachedIds: Set<string> | undefined;

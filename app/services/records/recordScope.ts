@@ -3,10 +3,11 @@ import {
   type RecordTypes,
   SYNCED_SCHEMAS,
 } from '@stillpond/contract/records/synced';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { StoredCollection } from '../../types/storage';
 import { createCollection } from '../storage/collection';
+import { createOutbox, EMPTY_OUTBOX } from './outbox';
 import { Replica, type ReplicaDependencies } from './replica';
 
 /** Everything personal that the phone holds for one member, or for its guest. */
@@ -14,11 +15,10 @@ export interface RecordScope {
   /** Null for the guest. */
   ownerEmail: string | null;
   replicas: { [Name in CollectionName]: Replica<RecordTypes[Name]> };
-  /** Opens a collection that belongs to the same person and is never uploaded. */
-  openLocalCollection: <Value>(
-    name: 'drafts' | 'preferences',
-    schema: z.ZodType<Value>,
-  ) => StoredCollection<Value>;
+  openDrafts: <Draft>(schema: z.ZodType<Draft>) => StoredCollection<Draft>;
+  isEmpty: () => Promise<boolean>;
+  /** Removes the whole scope from the phone, with whatever is not backed up. */
+  erase: () => Promise<void>;
 }
 
 /**
@@ -29,10 +29,18 @@ export function createRecordScope(
   ownerEmail: string | null,
   dependencies: ReplicaDependencies,
 ): RecordScope {
-  const prefix = ownerEmail === null ? 'guest' : `member/${encodeURIComponent(ownerEmail)}`;
+  const { keyValueStore } = dependencies;
+  const prefix = ownerEmail === null ? 'guest/' : `member/${encodeURIComponent(ownerEmail)}/`;
 
   function createReplica<Name extends CollectionName>(name: Name): Replica<RecordTypes[Name]> {
-    return new Replica(`${prefix}/${name}`, SYNCED_SCHEMAS[name], dependencies);
+    const markers = createCollection(keyValueStore, `${prefix}${name}/outbox`, z.literal(true));
+    const outbox = ownerEmail === null ? EMPTY_OUTBOX : createOutbox(markers);
+    return new Replica(prefix + name, SYNCED_SCHEMAS[name], outbox, dependencies);
+  }
+
+  async function listKeys(): Promise<string[]> {
+    const keys = await keyValueStore.getAllKeys();
+    return keys.filter((key) => key.startsWith(prefix));
   }
 
   return {
@@ -45,7 +53,13 @@ export function createRecordScope(
       surveys: createReplica('surveys'),
       notes: createReplica('notes'),
     },
-    openLocalCollection: (name, schema) =>
-      createCollection(dependencies.keyValueStore, `${prefix}/${name}`, schema),
+    openDrafts: (schema) => createCollection(keyValueStore, `${prefix}drafts`, schema),
+    isEmpty: async () => (await listKeys()).length === 0,
+    async erase() {
+      const keys = await listKeys();
+      if (keys.length > 0) {
+        await keyValueStore.multiRemove(keys);
+      }
+    },
   };
 }

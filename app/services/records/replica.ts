@@ -9,7 +9,7 @@ import { createTaskQueue } from '../../utils/taskQueue';
 import { createCollection } from '../storage/collection';
 import type { EditContext } from './editRecord';
 import { mergeRecords } from './mergeRecords';
-import { createOutbox, type Outbox } from './outbox';
+import type { Outbox } from './outbox';
 
 const CURSOR_ID = 'cursor';
 /** The last group of a UUID: 48 random bits. */
@@ -39,21 +39,19 @@ type UpdateRecords<Content> = (
 export class Replica<Content extends PersonalRecord> {
   private readonly enqueue = createTaskQueue();
   private readonly listeners = new Set<(change: ReplicaChange<Content>) => void>();
-  private readonly dependencies: ReplicaDependencies;
   private readonly records: StoredCollection<Synced<Content>>;
   private readonly syncState: StoredCollection<string>;
-  private readonly outbox: Outbox;
-  readonly schema: z.ZodType<Synced<Content>>;
   /** Never stored, so that a cloned or restored phone cannot issue the same revision twice. */
   private writerId: string | undefined;
 
-  constructor(name: string, schema: z.ZodType<Synced<Content>>, dependencies: ReplicaDependencies) {
-    const { keyValueStore } = dependencies;
-    this.dependencies = dependencies;
-    this.schema = schema;
-    this.records = createCollection(keyValueStore, name, schema);
-    this.syncState = createCollection(keyValueStore, `${name}/sync`, z.string());
-    this.outbox = createOutbox(createCollection(keyValueStore, `${name}/outbox`, z.literal(true)));
+  constructor(
+    name: string,
+    readonly schema: z.ZodType<Synced<Content>>,
+    private readonly outbox: Outbox,
+    private readonly dependencies: ReplicaDependencies,
+  ) {
+    this.records = createCollection(dependencies.keyValueStore, name, schema);
+    this.syncState = createCollection(dependencies.keyValueStore, `${name}/sync`, z.string());
   }
 
   subscribe(listener: (change: ReplicaChange<Content>) => void): Unsubscribe {
@@ -72,6 +70,17 @@ export class Replica<Content extends PersonalRecord> {
 
   listPendingIds(): Promise<string[]> {
     return this.enqueue(async () => [...(await this.outbox.getIds())]);
+  }
+
+  /** Also drops an id that a failed save left in the outbox with no record. */
+  readPending(id: string): Promise<Synced<Content> | undefined> {
+    return this.enqueue(async () => {
+      const record = await this.records.read(id);
+      if (!record) {
+        await this.outbox.removeIds([id]);
+      }
+      return record;
+    });
   }
 
   readCursor(): Promise<string | undefined> {
@@ -116,17 +125,24 @@ export class Replica<Content extends PersonalRecord> {
   }
 
   /** Removes records from this phone only. The next sync fetches the collection from the start. */
-  evict(shouldEvict: (id: string, isPending: boolean) => boolean): Promise<void> {
+  evict(ids: string[]): Promise<void> {
+    return this.enqueue(() => this.removeLocally(ids));
+  }
+
+  evictSynced(): Promise<void> {
     return this.enqueue(async () => {
       const pendingIds = await this.outbox.getIds();
-      const allIds = new Set([...(await this.records.listIds()), ...pendingIds]);
-      const ids = [...allIds].filter((id) => shouldEvict(id, pendingIds.has(id)));
-      // This writer's counters leave with the records, so it must not write again.
-      this.writerId = undefined;
-      await this.syncState.remove([CURSOR_ID]);
-      await this.records.remove(ids);
-      await this.outbox.removeIds(ids);
+      const ids = await this.records.listIds();
+      await this.removeLocally(ids.filter((id) => !pendingIds.has(id)));
     });
+  }
+
+  private async removeLocally(ids: string[]): Promise<void> {
+    // This writer's counters leave with the records, so it must not write again.
+    this.writerId = undefined;
+    await this.syncState.remove([CURSOR_ID]);
+    await this.records.remove(ids);
+    await this.outbox.removeIds(ids);
   }
 
   /** Unlike `readMany`, rejects on a failed read, so that an unread record is never overwritten. */
