@@ -4,6 +4,10 @@ import { Fragment, type ReactElement, useMemo } from 'react';
 
 import { useTheme } from '../contexts/ThemeContext';
 import { useAppStage } from '../hooks/useAppStage';
+import { ChangeCodeScreen } from '../screens/onboarding/ChangeCodeScreen';
+import { CoursePickerScreen } from '../screens/onboarding/CoursePickerScreen';
+import { FirstCourseScreen } from '../screens/onboarding/FirstCourseScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { navigationRef } from '../services/navigationRef';
 import { accountScreens } from './groups/accountScreens';
 import { communityScreens } from './groups/communityScreens';
@@ -52,18 +56,22 @@ export function AppNavigator(): ReactElement {
       onReady={hideSplashScreen}
     >
       <RootStack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-        {stage === 'needsCode' && <RootStack.Screen name="Welcome">{() => null}</RootStack.Screen>}
+        {stage === 'needsCode' && <RootStack.Screen name="Welcome" component={WelcomeScreen} />}
         {stage === 'needsCourse' && (
-          <RootStack.Screen name="FirstCourse">{() => null}</RootStack.Screen>
+          <RootStack.Screen name="FirstCourse" component={FirstCourseScreen} />
         )}
         {stage === 'ready' && (
           <RootStack.Group>
             <RootStack.Screen name="Tabs" component={TabNavigator} />
+            <RootStack.Screen name="CoursePicker" component={CoursePickerScreen} />
             {renderScreens('restricted')}
           </RootStack.Group>
         )}
         {/* The key closes these screens when the stage changes, so none is left with no way back. */}
-        <RootStack.Group navigationKey={stage}>{renderScreens('open')}</RootStack.Group>
+        <RootStack.Group navigationKey={stage}>
+          <RootStack.Screen name="ChangeCode" component={ChangeCodeScreen} />
+          {renderScreens('open')}
+        </RootStack.Group>
       </RootStack.Navigator>
     </NavigationContainer>
   );

@@ -1,7 +1,9 @@
+import { getLocalDay } from '@stillpond/contract/rules/days';
 import { PROFILE_ID } from '@stillpond/contract/rules/recordIds';
 
 import { validateCode } from '../services/accessService';
 import { type CourseChoice, getDefaultChoice } from '../utils/courseChoice';
+import { getRunForChoice, type HistoryEntry } from '../utils/courseRun';
 import type { CurrentCourse } from '../utils/currentCourse';
 import { getToday } from './clockStore';
 import { saveList, useContentStore } from './contentStore';
@@ -10,24 +12,22 @@ import { practiceSessionStore, profileStore, surveyStore } from './recordStores'
 import { UNKNOWN_VERSION } from './refreshStore';
 import { getToken, grantAccess, selectIsSignedIn, useSessionStore } from './sessionStore';
 
-/** The profile holds one course only, so the history tells which run any other had reached. */
-async function findLatestRun(courseId: string): Promise<number> {
-  const stores = [profileStore, practiceSessionStore, surveyStore];
-  await Promise.all(stores.map((store) => store.load()));
-  return stores
-    .flatMap<{ courseId: string | null; run: number }>((store) => store.getState().listRecords())
-    .filter((record) => record.courseId === courseId)
-    .reduce((latestRun, { run }) => Math.max(latestRun, run), 1);
+async function loadCourseHistory(): Promise<HistoryEntry[]> {
+  await Promise.all([practiceSessionStore.load(), surveyStore.load()]);
+  const reviews = surveyStore.getState().listRecords();
+  return [
+    ...practiceSessionStore.getState().listRecords(),
+    ...reviews.map((review) => ({ ...review, date: getLocalDay(review.submittedAt) })),
+  ];
 }
 
-/** A re-take starts the next run, so that earlier runs keep their history. */
 export async function chooseCourse(choice: CourseChoice, { isRetake = false } = {}): Promise<void> {
   const profile = await profileStore.read(PROFILE_ID);
-  const latestRun = await findLatestRun(choice.courseId);
+  const history = await loadCourseHistory();
   await profileStore.save({
     ...choice,
     id: PROFILE_ID,
-    run: isRetake ? latestRun + 1 : latestRun,
+    run: getRunForChoice(choice, { profile, history, isRetake }),
     reminderTime: profile?.reminderTime ?? null,
     automatic: false,
   });
@@ -62,7 +62,7 @@ async function adaptProfileToCode(previous: CurrentCourse | null): Promise<void>
       previous?.course.id === defaultChoice.courseId &&
       (previous.group !== null || previous.position.phase === 'after');
     await chooseCourse(defaultChoice, { isRetake });
-  } else if (!group && previous?.group && previous.schedule) {
+  } else if (!group && previous?.followsGroup && previous.schedule) {
     // The start date was the group's, and must outlast it.
     const { startDate } = previous.schedule;
     await chooseCourse({

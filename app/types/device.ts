@@ -1,5 +1,5 @@
 import type { Day, Instant } from '@stillpond/contract/fields';
-import type { TextStyle } from 'react-native';
+import type { StyleProp, TextStyle } from 'react-native';
 
 import type { Unsubscribe } from './subscription';
 
@@ -40,7 +40,7 @@ export interface DateTimeInputProps {
   maximumDay?: Day;
   colorScheme: 'light' | 'dark';
   /** The look of a text field, for the same platforms as `displayText`. */
-  fieldStyle: TextStyle;
+  fieldStyle: StyleProp<TextStyle>;
   onChange: (value: string) => void;
 }
 

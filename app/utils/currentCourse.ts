@@ -18,6 +18,8 @@ export interface CurrentCourse {
   position: CoursePosition;
   /** The code's group, if it is taught this course. */
   group: Group | null;
+  /** Whether `schedule` is the group's, with its start date and its breaks. */
+  followsGroup: boolean;
 }
 
 interface CourseSources {
@@ -61,7 +63,8 @@ export function deriveCurrentCourse(sources: CourseSources): CurrentCourse | nul
   const position = schedule
     ? getCoursePosition(schedule, today)
     : getOwnPacePosition(profile, course, today);
-  return { course, run: profile.run, mode: profile.mode, schedule, position, group };
+  const followsGroup = schedule !== null && group !== null && profile.startDate === null;
+  return { course, run: profile.run, mode: profile.mode, schedule, position, group, followsGroup };
 }
 
 /** Later weeks are marked only in weekly mode, and are never locked. */

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/common/buttons/Button';
+import { TextLink } from '../../components/common/buttons/TextLink';
+import { PageScroll } from '../../components/common/layout/PageScroll';
+import { Subpage } from '../../components/common/layout/Subpage';
+import { ErrorText } from '../../components/common/text/ErrorText';
+import { Text } from '../../components/common/text/Text';
+import { CourseFields } from '../../components/onboarding/CourseFields';
+import { useCourseForm } from '../../hooks/useCourseForm';
+import type { RootScreenProps } from '../../types/navigation/root';
+
+export function CoursePickerScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CoursePicker'>): ReactElement {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const isRetake = route.params?.isRetake ?? false;
+  const form = useCourseForm({ isRetake, onSaved: () => navigation.goBack() });
+
+  return (
+    <Subpage
+      title={t(isRetake ? 'picker.retakeTitle' : 'picker.title')}
+      footer={
+        <>
+          <ErrorText message={form.errorMessage} />
+          <Button
+            label={isRetake ? t('begin') : t('common:actions.save')}
+            loading={form.isSaving}
+            onPress={form.save}
+          />
+        </>
+      }
+    >
+      <PageScroll>
+        {isRetake && <Text color="textMuted">{t('picker.retakeMessage')}</Text>}
+        <CourseFields form={form} />
+        <TextLink label={t('picker.otherCode')} onPress={() => navigation.navigate('ChangeCode')} />
+      </PageScroll>
+    </Subpage>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/common/buttons/Button';
+import { PageScroll } from '../../components/common/layout/PageScroll';
+import { TabPage } from '../../components/common/layout/TabPage';
+import { ErrorText } from '../../components/common/text/ErrorText';
+import { Text } from '../../components/common/text/Text';
+import { CourseFields } from '../../components/onboarding/CourseFields';
+import { WelcomeLinks } from '../../components/onboarding/WelcomeLinks';
+import { useCourseForm } from '../../hooks/useCourseForm';
+
+/** Follows Welcome when the code unlocks several courses. Saving a choice opens Home. */
+export function FirstCourseScreen(): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const form = useCourseForm();
+
+  return (
+    <TabPage title={t('picker.firstTitle')}>
+      <PageScroll>
+        <Text color="textMuted">{t('picker.firstMessage')}</Text>
+        <CourseFields form={form} />
+        <ErrorText message={form.errorMessage} />
+        <Button label={t('begin')} loading={form.isSaving} onPress={form.save} />
+        <WelcomeLinks />
+      </PageScroll>
+    </TabPage>
+  );
+}
