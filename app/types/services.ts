@@ -13,6 +13,7 @@ import type {
   TokenVault,
 } from './device';
 import type { DownloadStore } from './downloads';
+import type { CreateReminder } from './reminders';
 import type { KeyValueStore } from './storage';
 
 /** Everything that an entry point hands to the app. */
@@ -22,11 +23,14 @@ export interface AppServices {
   calendar: DeviceCalendar;
   clock: Clock;
   crashReporter: CrashReporter;
+  /** Absent until a provider hands in its own. Settings then offers calendar entries instead. */
+  createReminder?: CreateReminder;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   deviceLock: DeviceLock;
   downloadStore: DownloadStore;
   fileSharing: FileSharing;
   keyValueStore: KeyValueStore;
   network: NetworkStatus;
+  openUrl: (url: string) => Promise<unknown>;
   tokenVault: TokenVault;
 }

@@ -15,6 +15,7 @@ import { DateTimeInput } from './DateTimeInput';
 import { deviceLock } from './deviceLock';
 import { createBrowserDownloadStore } from './downloadStore';
 import { fileSharing } from './fileSharing';
+import { createBrowserReminder } from './reminders';
 import { tokenVault } from './tokenVault';
 
 /** Hands the app stand-ins for what a browser lacks, and the real services for the rest. */
@@ -28,12 +29,14 @@ export function createDevApp(): ComponentType {
     calendar,
     clock,
     crashReporter: createCrashReporter(),
+    createReminder: createBrowserReminder,
     DateTimeInput,
     deviceLock,
     downloadStore: createBrowserDownloadStore(),
     fileSharing,
     keyValueStore: AsyncStorage,
     network,
+    openUrl: (url) => Promise.resolve(window.open(url, '_blank', 'noopener')),
     tokenVault,
   });
 

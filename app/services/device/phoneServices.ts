@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { openURL } from 'expo-linking';
 
 import { getApiUrl } from '../../configs/environment';
 import type { AppServices } from '../../types/services';
@@ -28,6 +29,7 @@ export function createPhoneServices(): AppServices {
     fileSharing: createFileSharing(),
     keyValueStore: AsyncStorage,
     network,
+    openUrl: openURL,
     tokenVault,
   };
 }

@@ -14,7 +14,6 @@ export function connectSystemEvents() {
   Object.assign(AppState, { currentState: 'active', addEventListener });
   Object.assign(Linking, { addEventListener });
   jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
-  jest.mocked(Linking.openURL).mockReset().mockResolvedValue(undefined);
 }
 
 export function emitAppState(state: AppStateStatus) {

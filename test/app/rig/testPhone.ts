@@ -19,25 +19,30 @@ import {
 } from '../doubles/device';
 import { FakeDownloadStore } from '../doubles/downloadStore';
 import { FakeKeyValueStore } from '../doubles/keyValueStore';
+import { FakeReminders } from '../doubles/reminders';
 
 /** In-memory device services, and the fake server that they reach. */
 export function createTestPhone(server = createFakeServer()) {
   const network = new FakeNetwork();
+  const reminders = new FakeReminders();
+  const openedUrls: string[] = [];
   const services = {
     api: createFakeApi(server, network),
     audioOutput: new FakeAudioOutput(),
     calendar: new FakeCalendar(),
     clock: new FakeClock(),
     crashReporter: new FakeCrashReporter(),
+    createReminder: reminders.createReminder as AppServices['createReminder'],
     DateTimeInput: FakeDateTimeInput,
     deviceLock: new FakeDeviceLock(),
     downloadStore: new FakeDownloadStore(),
     fileSharing: new FakeFileSharing(),
     keyValueStore: new FakeKeyValueStore(),
     network,
+    openUrl: async (url: string) => openedUrls.push(url),
     tokenVault: new FakeTokenVault(),
   } satisfies AppServices;
-  return { ...services, server };
+  return { ...services, server, reminders, openedUrls };
 }
 
 export type TestPhone = ReturnType<typeof createTestPhone>;
