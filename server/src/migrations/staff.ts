@@ -20,5 +20,13 @@ export async function createStaffTables(db: Kysely<unknown>): Promise<void> {
       expires_at timestamptz not null
     );
     create index on staff_sessions (staff_id);
+
+    -- The mailed links of invitations and password resets.
+    create table staff_password_links (
+      token_hash text primary key,
+      staff_id uuid not null references staff on delete cascade,
+      expires_at timestamptz not null
+    );
+    create index on staff_password_links (staff_id);
   `.execute(db);
 }

@@ -26,9 +26,11 @@ export async function createTeachingTables(db: Kysely<unknown>): Promise<void> {
       ends_at timestamptz not null,
       location text,
       url text,
-      description text not null default ''
+      description text not null default '',
+      -- Set for a group's weekly class, which follows the group's schedule.
+      class_week integer,
+      unique (group_id, class_week)
     );
-    create index on events (group_id);
 
     create table notices (
       ${EDITABLE_COLUMNS},

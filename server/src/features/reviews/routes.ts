@@ -1,3 +1,32 @@
-import type { Server } from '../../platform/server';
+import { overviewRoutes } from '@stillpond/contract/routes/admin/overview';
+import { reviewRoutes } from '@stillpond/contract/routes/reviews';
 
-export function registerReviewRoutes(_server: Server): void {}
+import { registerRoute } from '../../platform/http/registerRoute';
+import type { Server } from '../../platform/server';
+import { listWeekSummaries } from './batches';
+import { toSharer } from './sharers';
+import { deleteExpiredSharers, shareReview, withdrawReview } from './shares';
+
+export function registerReviewRoutes(server: Server): void {
+  const { clock, jobs } = server;
+
+  registerRoute(server, reviewRoutes.share, ({ caller, body }) =>
+    server.db.transaction().execute(async (db) => {
+      const context = { db, sharer: toSharer(caller), groupId: caller.code.groupId };
+      return { status: await shareReview({ ...context, now: clock.now() }, body) };
+    }),
+  );
+
+  registerRoute(server, reviewRoutes.withdraw, ({ caller, body }) =>
+    server.db.transaction().execute(async (db) => {
+      const context = { db, sharer: toSharer(caller), groupId: caller.code.groupId };
+      return { status: await withdrawReview(context, body) };
+    }),
+  );
+
+  registerRoute(server, overviewRoutes.listWeekSummaries, async ({ params }) => ({
+    items: await listWeekSummaries(server.db, params.id),
+  }));
+
+  jobs.addSweep('review_sharers', () => deleteExpiredSharers(server.db, clock.now()));
+}
