@@ -100,7 +100,12 @@ export function createAudioOutput(player: VideoPlayer): AudioOutput {
       player.showNowPlayingNotification = false;
       await player.replaceAsync(null);
     },
-    play: () => player.play(),
+    play() {
+      player.play();
+      if (player.status === 'loading') {
+        publishState('buffering');
+      }
+    },
     pause() {
       player.pause();
       updatePosition(player.currentTime);

@@ -1,0 +1,61 @@
+import { getDisplayMinutes } from '@stillpond/contract/rules/listening';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius } from '../../../constants/radius';
+import { spacing } from '../../../constants/spacing';
+import { createStylesHook } from '../../../hooks/createStylesHook';
+import { useSettingsStore } from '../../../stores/settingsStore';
+import { Companion } from '../../art/Companion';
+import { Text } from '../../common/text/Text';
+
+/** Below this window height, a full-size companion would push the buttons off the screen. */
+const TALL_WINDOW_HEIGHT = 700;
+
+function useFinishTitle(listenedSec: number | undefined): string {
+  const { t } = useTranslation('practice');
+  const hideNumbers = useSettingsStore((settings) => settings.hideNumbers);
+  if (hideNumbers || listenedSec === undefined) {
+    return t('finish.titleWithoutNumbers');
+  }
+  const count = getDisplayMinutes(listenedSec);
+  const amounts: Partial<Record<number, string>> = t('finish.amounts', { returnObjects: true });
+  return t('finish.title', { count, amount: amounts[count] ?? String(count) });
+}
+
+export function FinishScene({ listenedSec }: { listenedSec?: number }): ReactElement {
+  const { t } = useTranslation('practice');
+  const styles = useStyles();
+  const title = useFinishTitle(listenedSec);
+  const paddingTop = useSafeAreaInsets().top + spacing.xl;
+  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+
+  return (
+    <View style={[styles.scene, { paddingTop }]}>
+      <Companion size={isTallWindow ? 176 : 100} />
+      <Text variant="display" headingLevel={1} align="center" style={styles.title}>
+        {title}
+      </Text>
+      <Text color="textMuted" align="center">
+        {t('finish.message')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) =>
+  StyleSheet.create({
+    scene: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.page,
+      paddingBottom: radius.sheet + spacing.xl,
+      backgroundColor: colors.accentSoft,
+    },
+    title: { marginTop: spacing.sm },
+  }),
+);

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Practice } from '@stillpond/contract/records/course';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useContentStore } from '../stores/contentStore';
+import { canPlayNow } from '../stores/downloads/downloadsStore';
+import { beginPractice } from '../stores/playback/activePractice';
+import { usePlaybackStore } from '../stores/playback/playbackStore';
+import { resumePlayback } from '../stores/playback/transport';
+import { findPlayable, getPractice, isSamePractice } from '../utils/practice';
+import { showErrorToast } from '../utils/toast';
+
+function isActivePractice(practice: Practice): boolean {
+  const playable = usePlaybackStore.getState().practice?.playable;
+  return playable !== undefined && isSamePractice(practice, getPractice(playable));
+}
+
+/** Returns a function that plays a practice, or resumes it if it is active, in the Player. */
+export function useStartPractice(): (practice: Practice) => void {
+  const { t } = useTranslation('practice');
+  const navigation = useNavigation();
+
+  return useCallback(
+    (practice) => {
+      const playable = findPlayable(practice, useContentStore.getState().tracks);
+      if (isActivePractice(practice)) {
+        resumePlayback();
+        navigation.navigate('Player');
+      } else if (!playable) {
+        showErrorToast(t('player.failures.removed'));
+      } else if (playable.kind === 'track' && !canPlayNow(playable)) {
+        // Checked first, so that a track which cannot play does not end the active practice.
+        navigation.navigate('OfflinePractice', { trackId: playable.track.id });
+      } else {
+        beginPractice(playable);
+        navigation.navigate('Player');
+      }
+    },
+    [navigation, t],
+  );
+}
