@@ -1,10 +1,10 @@
 import type { ScenePhase } from '../constants/artColors';
 import { useTheme } from '../contexts/ThemeContext';
-import { getServices } from '../services/appServices';
+import { useClockStore } from '../stores/clockStore';
 import { getScenePhase } from '../utils/scenePhase';
 
 export function useScenePhase(): ScenePhase {
   const { isDark } = useTheme();
-  const hour = getServices().clock.now().getHours();
-  return isDark ? 'night' : getScenePhase(hour);
+  const clockPhase = useClockStore(({ hour }) => getScenePhase(hour));
+  return isDark ? 'night' : clockPhase;
 }

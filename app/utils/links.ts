@@ -13,3 +13,8 @@ export function normalizeScheme(url: string): string {
 export function removeScheme(url: string): string {
   return url.replace(ALLOWED_SCHEME, '');
 }
+
+/** Drops separators, and the "(0)" of "+44 (0)20…", which must not be dialled after a country code. */
+export function createPhoneLink(phoneNumber: string): string {
+  return `tel:${phoneNumber.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^+\d]/g, '')}`;
+}

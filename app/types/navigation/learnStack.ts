@@ -1,5 +1,7 @@
 import type { ParamList } from './paramList';
 
+export type LearnSection = 'readings' | 'blog' | 'wisdom';
+
 export type LearnStackParamList = ParamList<{
-  LearnTab: undefined;
+  LearnTab: { section: LearnSection } | undefined;
 }>;
