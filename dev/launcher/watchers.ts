@@ -31,7 +31,6 @@ export class Watchers {
       EXPO_PUBLIC_API_URL: `http://localhost:${ports.api}`,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
     });
   }
@@ -52,9 +51,13 @@ export class Watchers {
     const child = spawn(process.execPath, [resolveExecutable(tool), ...args], {
       cwd: path.join(PROJECT_DIRECTORY, workspace),
       env: { ...process.env, ...environment },
-      stdio: ['pipe', 'inherit', 'inherit'],
     });
     this.children.add(child);
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', (chunk: Buffer) => {
+        if (!this.isStopping) process.stdout.write(chunk);
+      });
+    }
     child.on('exit', () => {
       this.children.delete(child);
       if (!this.isStopping) this.onExit(tool);
