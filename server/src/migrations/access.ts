@@ -8,6 +8,7 @@ export async function createAccessTables(db: Kysely<unknown>): Promise<void> {
       ${EDITABLE_COLUMNS},
       code text not null,
       normalized_code text not null unique,
+      label text,
       course_ids uuid[] not null,
       group_id uuid references groups on delete set null,
       valid_from date,

@@ -2,7 +2,6 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
 
-import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
 import { OperatorError } from './errors';
@@ -36,12 +35,13 @@ const originSchema = z
   .refine((url) => new URL(url).pathname === '/')
   .transform((url) => new URL(url).origin);
 
-const proxySchema = z
-  .string()
-  .refine(
-    (text) =>
-      PRIVATE_ADDRESS_RANGES.includes(text) || ipaddr.isValid(text) || ipaddr.isValidCIDR(text),
-  );
+const proxySchema = z.union([
+  z.enum(PRIVATE_ADDRESS_RANGES),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
 
 /** Each description completes the sentence "Set it to …". */
 const SETTING_SCHEMAS = {

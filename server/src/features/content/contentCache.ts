@@ -23,6 +23,8 @@ interface Snapshot<Value> {
 
 interface Entry<Value> {
   contentVersion: string;
+  /** A clock that is set back past this instant makes some records scheduled again. */
+  loadedAt: Date;
   snapshot: Promise<Snapshot<Value>>;
 }
 
@@ -43,13 +45,13 @@ export class ContentCache<Value> {
   ): Promise<Value> {
     const now = this.context.clock.now();
     const entry = this.entries.get(key);
-    if (entry?.contentVersion === contentVersion) {
+    if (entry?.contentVersion === contentVersion && entry.loadedAt <= now) {
       const { value, expiresAt } = await entry.snapshot;
       if (expiresAt === null || now < expiresAt) return value;
     }
 
     const snapshot = this.loadSnapshot(load, now);
-    this.entries.set(key, { contentVersion, snapshot });
+    this.entries.set(key, { contentVersion, loadedAt: now, snapshot });
     try {
       return (await snapshot).value;
     } catch (error) {
