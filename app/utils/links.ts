@@ -18,3 +18,7 @@ export function removeScheme(url: string): string {
 export function createPhoneLink(phoneNumber: string): string {
   return `tel:${phoneNumber.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^+\d]/g, '')}`;
 }
+
+export function getHostName(url: string): string {
+  return new URL(url).hostname.replace(/^www\./, '');
+}

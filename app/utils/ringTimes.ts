@@ -3,7 +3,7 @@ import { addDays, getLocalDay } from '@stillpond/contract/rules/days';
 import dayjs from 'dayjs';
 
 /** The instant at which the phone's clock shows `time` on `day`. */
-function getRingTime(day: Day, time: TimeOfDay): Date {
+export function getRingTime(day: Day, time: TimeOfDay): Date {
   return dayjs(`${day}T${time}`).toDate();
 }
 

@@ -1,10 +1,22 @@
 import type { ReactElement } from 'react';
 import { type DimensionValue, StyleSheet } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { Drawing } from './Drawing';
 import { CompanionShape } from './shapes/CompanionShape';
+
+/** Five seconds in and five out: six breaths a minute. */
+const BREATH_ANIMATION = {
+  animationName: {
+    from: { transform: [{ scaleX: 1 }, { scaleY: 1 }] },
+    to: { transform: [{ scaleX: 1.035 }, { scaleY: 1.07 }] },
+  },
+  animationDuration: '5s',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'ease-in-out',
+} satisfies CSSAnimationProperties;
 
 interface CompanionProps {
   /** The width and the height. */
@@ -19,7 +31,7 @@ export function Companion({ size, mood, breathing = false }: CompanionProps): Re
 
   return (
     <Animated.View
-      style={[styles.square, { width: size }, breathing && !isMotionReduced && styles.breathing]}
+      style={[styles.square, { width: size }, breathing && !isMotionReduced && BREATH_ANIMATION]}
     >
       <Drawing viewBox="-50 -94 100 100" style={StyleSheet.absoluteFill}>
         <CompanionShape mood={mood} />
@@ -28,17 +40,6 @@ export function Companion({ size, mood, breathing = false }: CompanionProps): Re
   );
 }
 
-const styles = css.create({
+const styles = StyleSheet.create({
   square: { aspectRatio: 1, transformOrigin: '50% 94%' },
-  // Five seconds in and five out: six breaths a minute.
-  breathing: {
-    animationName: css.keyframes({
-      from: { transform: [{ scaleX: 1 }, { scaleY: 1 }] },
-      to: { transform: [{ scaleX: 1.035 }, { scaleY: 1.07 }] },
-    }),
-    animationDuration: '5s',
-    animationDirection: 'alternate',
-    animationIterationCount: 'infinite',
-    animationTimingFunction: 'ease-in-out',
-  },
 });

@@ -25,15 +25,19 @@ export const learn = {
   },
   wisdom: {
     filter: 'Show',
-    all: 'All',
-    favourites: 'Favourites',
+    all: {
+      label: 'All',
+      emptyTitle: 'Nothing here yet',
+      emptyMessage: 'Quotes, poems and photos will appear when your teacher adds them.',
+    },
+    favourites: {
+      label: 'Favourites',
+      emptyTitle: 'No favourites yet',
+      emptyMessage: 'Tap the heart on anything you would like to keep.',
+    },
     favourite: 'Favourite: {{text}}',
     forToday: 'For today',
     types: { quote: 'Quote', poem: 'Poem', photo: 'Photo' },
     photoUnavailable: 'The photo will appear when you have a connection.',
-    emptyTitle: 'Nothing here yet',
-    emptyMessage: 'Quotes, poems and photos will appear when your teacher adds them.',
-    noFavouritesTitle: 'No favourites yet',
-    noFavouritesMessage: 'Tap the heart on anything you would like to keep.',
   },
 } as const;

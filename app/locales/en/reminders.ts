@@ -8,7 +8,6 @@ export const reminders = {
     breathingSpace3: 'Evening pause',
   },
   timeLabel: '{{label}} time',
-  dailyDescription: 'A gentle nudge at a time you choose',
   weeklyDescription: 'When a week with a new post begins',
   weeklyOwnPaceDescription: 'Quiet while you go at your own pace',
   breathingSpaces: {
@@ -24,7 +23,8 @@ export const reminders = {
   calendar: {
     description: 'Add a repeating entry to your calendar',
     daily: 'Your calendar will remind you every day. You can change or remove the entry there.',
-    weekly: 'Your calendar will remind you as each week begins, from {{firstDay}} to {{lastDay}}.',
+    weekly_one: 'Your calendar will remind you on {{firstDay}}.',
+    weekly_other: 'Your calendar will remind you for {{count}} weeks, from {{firstDay}}.',
   },
   /** Shown on a lock screen or in a shared calendar, so they say nothing about the course. */
   messages: {

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSessionStore } from '../../../../stores/sessionStore';
+import { ListRow } from '../../../common/rows/ListRow';
+import { RowGroup } from '../../../common/rows/RowGroup';
+
+export function AccountSettings(): ReactElement {
+  const { t } = useTranslation('more', { keyPrefix: 'settings.account' });
+  const navigation = useNavigation();
+  const member = useSessionStore((state) => state.member);
+
+  if (member) {
+    return (
+      <RowGroup title={t('title')}>
+        <ListRow
+          icon="person"
+          label={t('manage')}
+          description={t('manageDescription', { displayName: member.displayName })}
+          onPress={() => navigation.navigate('Account')}
+        />
+      </RowGroup>
+    );
+  }
+  return (
+    <RowGroup title={t('title')}>
+      <ListRow
+        icon="person-add"
+        label={t('register')}
+        description={t('registerDescription')}
+        onPress={() => navigation.navigate('Register')}
+      />
+      <ListRow
+        icon="log-in"
+        label={t('signIn')}
+        description={t('signInDescription')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    </RowGroup>
+  );
+}
