@@ -1,11 +1,9 @@
 import { useCallback, useState } from 'react';
 
-import { reportError } from '../services/crashService';
+import { runWithFailureToast } from '../services/failureToast';
 import { type ContentName, useContentStore } from '../stores/contentStore';
 import { useNetworkStore } from '../stores/networkStore';
 import { refreshContent, useRefreshStore } from '../stores/refreshStore';
-import { getErrorMessage } from '../utils/errorMessage';
-import { showErrorToast } from '../utils/toast';
 
 type ContentStatus = 'ready' | 'loading' | 'offline' | 'failed';
 
@@ -37,12 +35,7 @@ export function useContentRefresh(name: ContentName = 'courses'): ContentRefresh
 
   const refresh = useCallback(() => {
     setIsRefreshing(true);
-    refreshContent()
-      .catch((error: unknown) => {
-        reportError(error, 'refreshContent');
-        showErrorToast(getErrorMessage(error));
-      })
-      .finally(() => setIsRefreshing(false));
+    runWithFailureToast(refreshContent().finally(() => setIsRefreshing(false)), 'refreshContent');
   }, []);
 
   return { status, isRefreshing, refresh };

@@ -1,4 +1,5 @@
 import { accessRoutes, type Me, type Member } from '@stillpond/contract/routes/access';
+import type { MemberSession } from '@stillpond/contract/routes/accounts';
 import { z } from 'zod';
 import { create } from 'zustand';
 
@@ -94,12 +95,11 @@ export function grantAccess(code: string, token: string): Promise<void> {
   return replaceSession({ access: 'granted', code }, token);
 }
 
-export function startMemberSession(signIn: {
-  token: string;
-  member: Member;
-  codeUsed: string;
-}): Promise<void> {
-  const { token, member, codeUsed: code } = signIn;
+export function startMemberSession({
+  token,
+  member,
+  codeUsed: code,
+}: MemberSession): Promise<void> {
   return replaceSession({ access: 'granted', code, member, isSignInExpired: false }, token);
 }
 
