@@ -35,7 +35,10 @@ export function useContentRefresh(name: ContentName = 'courses'): ContentRefresh
 
   const refresh = useCallback(() => {
     setIsRefreshing(true);
-    runWithFailureToast(refreshContent().finally(() => setIsRefreshing(false)), 'refreshContent');
+    runWithFailureToast(
+      refreshContent().finally(() => setIsRefreshing(false)),
+      'refreshContent',
+    );
   }, []);
 
   return { status, isRefreshing, refresh };

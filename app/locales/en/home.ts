@@ -1,1 +1,44 @@
-export const home = {} as const;
+export const home = {
+  courseLine: '{{course}} · Week {{week, number}} of {{weekCount, number}}',
+  changeCourse: '{{courseLine}}. Change course or pace',
+  noCourse: {
+    title: 'No course yet',
+    message: 'Your code does not open a course at the moment. Your teacher can help.',
+    action: 'Use another code',
+  },
+  today: {
+    title: 'Today’s practice',
+    day: 'Day {{day, number}} of 7',
+    play: 'Play {{title}}, {{detail}}',
+    continue: 'Continue · {{minutes, number}} min left',
+    practised: 'Practised today',
+    shorter: 'Shorter: {{title}} · {{length}}',
+    nextWeek: 'Next week',
+    movedToWeek: 'You are now in week {{week, number}}.',
+  },
+  worksheet: { write: 'Write', label: 'Write: {{title}}' },
+  before: 'Your course begins on {{date}}. If you like, try a practice now.',
+  break: 'There is no class this week. Week {{week, number}} begins on {{date}}.',
+  after: {
+    message:
+      'You have come to the end of the course. Your practice is here for as long as you like.',
+    carryOn: 'Carry on',
+    retake: 'Take it again',
+  },
+  notice: { title: 'From your teacher · {{day}}', handout: 'Open the handout (PDF)' },
+  post: { thisWeek: 'This week’s post', latest: 'Latest post' },
+  week: {
+    current: 'This week',
+    comingUp: 'Coming up',
+    dates: '{{firstDay}} to {{lastDay}}',
+    choose: 'Make this my week',
+    plan: 'The plan',
+    days: { daily: 'Every day', odd: 'Days 1, 3, 5 and 7', even: 'Days 2, 4 and 6' },
+    worksheet: 'A worksheet for your journal',
+    tracks: 'To listen to',
+    texts: 'To read',
+    post: 'The week’s post',
+    emptyTitle: 'Nothing here yet',
+    emptyMessage: 'This week will fill in when your teacher adds to it.',
+  },
+} as const;

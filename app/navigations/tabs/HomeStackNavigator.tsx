@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { WeekScreen } from '../../screens/subpages/home/WeekScreen';
+import { HomeTab } from '../../screens/tabs/HomeTab';
 import type { HomeStackParamList } from '../../types/navigation/homeStack';
 import { STACK_SCREEN_OPTIONS } from '../screenOptions';
 
@@ -9,7 +11,8 @@ const Stack = createNativeStackNavigator<HomeStackParamList>();
 export function HomeStackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-      <Stack.Screen name="HomeTab">{() => null}</Stack.Screen>
+      <Stack.Screen name="HomeTab" component={HomeTab} />
+      <Stack.Screen name="Week" component={WeekScreen} />
     </Stack.Navigator>
   );
 }

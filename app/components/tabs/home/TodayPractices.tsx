@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRecords } from '../../../hooks/useRecords';
+import { useResumablePractice } from '../../../hooks/useResumablePractice';
+import { useStartPractice } from '../../../hooks/useStartPractice';
+import { useToday } from '../../../hooks/useToday';
+import { useContentStore } from '../../../stores/contentStore';
+import { practiceSessionStore } from '../../../stores/recordStores';
+import type { CurrentCourse } from '../../../utils/currentCourse';
+import { isSamePractice } from '../../../utils/practice';
+import { isPractisedOn, listTodaysPractices, type PlannedPractice } from '../../../utils/weekPlan';
+import { TextLink } from '../../common/buttons/TextLink';
+import { PracticeCard } from './PracticeCard';
+
+interface PlannedPracticeCardProps {
+  planned: PlannedPractice;
+  isMain: boolean;
+  /** Set when this is the unfinished practice. */
+  continueText: string | undefined;
+}
+
+function PlannedPracticeCard({
+  planned,
+  isMain,
+  continueText,
+}: PlannedPracticeCardProps): ReactElement {
+  const { t } = useTranslation('home');
+  const startPractice = useStartPractice();
+  const today = useToday();
+  const { records: sessions } = useRecords(practiceSessionStore);
+  const { practice, title, lengthText, shorter } = planned;
+  const isPractised = continueText === undefined && isPractisedOn(today, planned, sessions);
+
+  return (
+    <PracticeCard
+      title={title}
+      detail={continueText ?? (isPractised ? t('today.practised') : lengthText)}
+      isMain={isMain}
+      isPractised={isPractised}
+      onPress={() => startPractice(practice)}
+    >
+      {shorter && (
+        <TextLink
+          label={t('today.shorter', { title: shorter.title, length: shorter.lengthText })}
+          onPress={() => startPractice(shorter.practice)}
+        />
+      )}
+    </PracticeCard>
+  );
+}
+
+/** The day's assignments, followed by the unfinished practice if it is not one of them. */
+export function TodayPractices({ current }: { current: CurrentCourse }): ReactElement {
+  const { t } = useTranslation('home');
+  const startPractice = useStartPractice();
+  const resumable = useResumablePractice();
+  const tracks = useContentStore((content) => content.tracks);
+
+  const plannedPractices = listTodaysPractices(current, tracks);
+  const continueText = t('today.continue', { minutes: resumable?.remainingMinutes ?? 0 });
+  const resumableIndex = plannedPractices.findIndex(
+    ({ practice }) => resumable && isSamePractice(practice, resumable.practice),
+  );
+
+  return (
+    <>
+      {plannedPractices.map((planned, index) => (
+        <PlannedPracticeCard
+          key={index}
+          planned={planned}
+          isMain={index === 0}
+          continueText={index === resumableIndex ? continueText : undefined}
+        />
+      ))}
+      {resumable && resumableIndex === -1 && (
+        <PracticeCard
+          title={resumable.title}
+          detail={continueText}
+          onPress={() => startPractice(resumable.practice)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PageScroll } from '../../components/common/layout/PageScroll';
+import { ScenePage } from '../../components/common/layout/ScenePage';
+import { TabPage } from '../../components/common/layout/TabPage';
+import { LoadGate } from '../../components/common/states/LoadGate';
+import { CoursePhaseNote } from '../../components/tabs/home/CoursePhaseNote';
+import { CourseScene } from '../../components/tabs/home/CourseScene';
+import { GroupNotices } from '../../components/tabs/home/GroupNotices';
+import { HomeHighlights } from '../../components/tabs/home/HomeHighlights';
+import { NoCourseState } from '../../components/tabs/home/NoCourseState';
+import { TodayChecklist } from '../../components/tabs/home/TodayChecklist';
+import { TodayHeading } from '../../components/tabs/home/TodayHeading';
+import { TodayPractices } from '../../components/tabs/home/TodayPractices';
+import { useContentRefresh } from '../../hooks/useContentRefresh';
+import { useCurrentCourse } from '../../hooks/useCurrentCourse';
+import type { HomeStackParamList } from '../../types/navigation/homeStack';
+
+type HomeTabProps = NativeStackScreenProps<HomeStackParamList, 'HomeTab'>;
+
+export function HomeTab({ navigation }: HomeTabProps): ReactElement {
+  const { t } = useTranslation();
+  const current = useCurrentCourse();
+  const { status, isRefreshing, refresh } = useContentRefresh('tracks');
+
+  if (!current) {
+    return (
+      <TabPage title={t('appName')}>
+        <PageScroll refreshing={isRefreshing} onRefresh={refresh}>
+          <NoCourseState />
+        </PageScroll>
+      </TabPage>
+    );
+  }
+  return (
+    <ScenePage
+      scene={
+        <CourseScene
+          current={current}
+          onPressWeek={(week) => navigation.navigate('Week', { week })}
+        />
+      }
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+    >
+      <CoursePhaseNote current={current} />
+      <TodayHeading current={current} />
+      <LoadGate status={status} retrying={isRefreshing} onRetry={refresh}>
+        <TodayPractices current={current} />
+        <GroupNotices />
+        <TodayChecklist current={current} />
+        <HomeHighlights current={current} />
+      </LoadGate>
+    </ScenePage>
+  );
+}
