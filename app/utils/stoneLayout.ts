@@ -1,7 +1,7 @@
 /** The course map's water, in drawing units. One unit is one point on a 375-point phone. */
 export const MAP_SIZE = { width: 375, height: 188 } as const;
 
-const SIDE_MARGIN = 34;
+const SIDE_MARGIN = 36;
 const FARTHEST_Y = 20;
 const NEAREST_Y = 142;
 const FARTHEST_RADIUS = 17;
@@ -10,9 +10,9 @@ const CURRENT_RADIUS_BONUS = 12;
 
 // Steps alternate between steep and shallow, so that neighbouring touch targets are separated
 // either vertically or horizontally.
-const STEEP_STEP = { width: 24, height: 52 };
+const STEEP_STEP = { width: 20, height: 52 };
 const SHALLOW_STEP_WIDTH = 54;
-const CURRENT_STEP_WIDTH = 62;
+const CURRENT_STEP_WIDTH = 66;
 
 export interface StonePlacement {
   week: number;

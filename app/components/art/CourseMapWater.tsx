@@ -18,6 +18,10 @@ const PASSED_STONE_PALETTE = {
 /** The stone radius on which the companion is drawn at full size. */
 const COMPANION_FULL_SIZE_RADIUS = 50;
 
+/** The drawing extends above the water, where the companion on a far stone reaches. */
+const HEADROOM = 40;
+const DRAWING_HEIGHT = MAP_SIZE.height + HEADROOM;
+
 interface CourseMapWaterProps {
   weekCount: number;
   currentWeek: number;
@@ -33,7 +37,7 @@ export const CourseMapWater = memo(function CourseMapWater({
   const currentStone = stones[currentWeek - 1];
 
   return (
-    <Drawing viewBox={`0 0 ${MAP_SIZE.width} ${MAP_SIZE.height}`} style={StyleSheet.absoluteFill}>
+    <Drawing viewBox={`0 ${-HEADROOM} ${MAP_SIZE.width} ${DRAWING_HEIGHT}`} style={styles.drawing}>
       <Stroke d="M30 20h44M52 34h26M236 146h46M222 158h26" color={palette.ripple} />
       <Lily padColor={palette.tree} transform="translate(330 138)" />
       {stones.map(({ week, x, y, radius }) => (
@@ -54,4 +58,13 @@ export const CourseMapWater = memo(function CourseMapWater({
       )}
     </Drawing>
   );
+});
+
+const styles = StyleSheet.create({
+  drawing: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    aspectRatio: MAP_SIZE.width / DRAWING_HEIGHT,
+  },
 });
