@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/spacing';
@@ -13,6 +13,9 @@ interface PageSectionListProps<Item> extends RefreshProps {
   sections: readonly Section<Item>[];
   renderItem: (item: Item, rowIndex: number) => ReactElement;
   emptyState: ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+  renderHeadingAction?: (title: string) => ReactNode;
 }
 
 function flattenSections<Item extends { id: string }>(
@@ -29,6 +32,9 @@ export function PageSectionList<Item extends { id: string }>({
   sections,
   renderItem,
   emptyState,
+  header,
+  footer,
+  renderHeadingAction,
   ...refreshProps
 }: PageSectionListProps<Item>): ReactElement {
   const rows = useMemo(() => flattenSections(sections), [sections]);
@@ -43,10 +49,12 @@ export function PageSectionList<Item extends { id: string }>({
           renderItem(row.item, index)
         ) : (
           <View style={index > 0 && styles.laterHeading}>
-            <SectionHeading title={row.key} />
+            <SectionHeading title={row.key} trailing={renderHeadingAction?.(row.key)} />
           </View>
         )
       }
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       {...refreshProps}
     />
