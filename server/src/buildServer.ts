@@ -1,5 +1,6 @@
 import { registerAccessRoutes } from './features/access/routes';
 import { registerAccountRoutes } from './features/accounts/routes';
+import { registerCodeRoutes } from './features/codes/routes';
 import { registerCommunityRoutes } from './features/community/routes';
 import { registerContactRoutes } from './features/contact/routes';
 import { Catalog } from './features/content/catalog';
@@ -8,8 +9,10 @@ import { registerGroupRoutes } from './features/groups/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerLibraryRoutes } from './features/library/routes';
 import { registerMediaRoutes } from './features/media/routes';
+import { registerOverviewRoutes } from './features/overview/routes';
 import { registerProviderRoutes } from './features/provider/routes';
 import { registerReviewRoutes } from './features/reviews/routes';
+import { registerSettingsRoutes } from './features/settings/routes';
 import { registerSiteRoutes } from './features/site/routes';
 import { registerStaffRoutes } from './features/staff/routes';
 import { registerSyncRoutes } from './features/sync/routes';
@@ -36,6 +39,9 @@ const FEATURES: ((server: Server, catalog: Catalog) => void | Promise<void>)[] =
   registerLibraryRoutes,
   registerUploadRoutes,
   registerGroupRoutes,
+  registerCodeRoutes,
+  registerOverviewRoutes,
+  registerSettingsRoutes,
 ];
 
 /** Builds the server on a migrated database. It neither listens nor runs jobs. */

@@ -1,6 +1,9 @@
 import type { Day } from '@stillpond/contract/fields';
+import type { CodeStatus } from '@stillpond/contract/routes/admin/codes';
+import { getZonedDay } from '@stillpond/contract/rules/timeZones';
 
 export interface JoinLimits {
+  active: boolean;
   closed: boolean;
   validFrom: Day | null;
   validTo: Day | null;
@@ -11,11 +14,15 @@ export interface JoinLimits {
 }
 
 /** Both `validFrom` and `validTo` are inclusive. */
+export function getCodeStatus(code: JoinLimits, now: Date): CodeStatus {
+  const today = getZonedDay(now, code.timeZone ?? undefined);
+  if (!code.active) return 'revoked';
+  if (code.closed) return 'closed';
+  if (code.validTo !== null && code.validTo < today) return 'expired';
+  if (code.validFrom !== null && code.validFrom > today) return 'notYetValid';
+  return code.maxUses !== null && code.uses >= code.maxUses ? 'full' : 'open';
+}
+
 export function acceptsNewJoin(code: JoinLimits, now: Date): boolean {
-  // The Swedish locale formats a date as YYYY-MM-DD.
-  const today = now.toLocaleDateString('sv', { timeZone: code.timeZone ?? undefined });
-  const hasStarted = code.validFrom === null || code.validFrom <= today;
-  const hasExpired = code.validTo !== null && code.validTo < today;
-  const isFull = code.maxUses !== null && code.uses >= code.maxUses;
-  return hasStarted && !hasExpired && !isFull && !code.closed;
+  return getCodeStatus(code, now) === 'open';
 }

@@ -1,3 +1,19 @@
-import type { Server } from '../../platform/server';
+import { groupRoutes } from '@stillpond/contract/routes/admin/groups';
 
-export function registerGroupRoutes(_server: Server): void {}
+import { runChange } from '../../platform/admin/auditLog';
+import { registerAdminResource } from '../../platform/admin/registerAdminResource';
+import { registerRoute } from '../../platform/http/registerRoute';
+import type { Server } from '../../platform/server';
+import { copyGroup } from './copyGroup';
+import { registerEventRoutes } from './events';
+import { groupResource } from './groupResource';
+import { registerNoticeRoutes } from './notices';
+
+export function registerGroupRoutes(server: Server): void {
+  registerAdminResource(server, groupRoutes, groupResource);
+  registerRoute(server, groupRoutes.copy, ({ caller, params, body }) =>
+    runChange(server, caller, (context) => copyGroup(context, params.id, body)),
+  );
+  registerEventRoutes(server);
+  registerNoticeRoutes(server);
+}

@@ -1,9 +1,7 @@
-import { overviewRoutes } from '@stillpond/contract/routes/admin/overview';
 import { reviewRoutes } from '@stillpond/contract/routes/reviews';
 
 import { registerRoute } from '../../platform/http/registerRoute';
 import type { Server } from '../../platform/server';
-import { listWeekSummaries } from './batches';
 import { toSharer } from './sharers';
 import { deleteExpiredSharers, shareReview, withdrawReview } from './shares';
 
@@ -23,10 +21,6 @@ export function registerReviewRoutes(server: Server): void {
       return { status: await withdrawReview(context, body) };
     }),
   );
-
-  registerRoute(server, overviewRoutes.listWeekSummaries, async ({ params }) => ({
-    items: await listWeekSummaries(server.db, params.id),
-  }));
 
   jobs.addSweep('review_sharers', () => deleteExpiredSharers(server.db, clock.now()));
 }
