@@ -4,8 +4,10 @@ import type { AxiosError } from 'axios';
 const UNREACHABLE_MESSAGE =
   'We could not reach the server. Please check your connection and try again.';
 
-/** A failed request. `message` is written for the person using the console. */
-export class ApiError extends Error {
+/** An error whose `message` is written for the person using the console. */
+export class UserFacingError extends Error {}
+
+export class ApiError extends UserFacingError {
   readonly code: string;
   /** A message for each invalid request field, keyed by its dotted path. */
   readonly fields: Record<string, string>;
@@ -24,5 +26,7 @@ export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
 }
 
 export function getErrorMessage(error: unknown): string {
-  return error instanceof ApiError ? error.message : 'Something went wrong. Please try again.';
+  return error instanceof UserFacingError
+    ? error.message
+    : 'Something went wrong. Please try again.';
 }

@@ -15,6 +15,10 @@ export const lightColors = {
   softDone: '#EEF8F1',
   danger: '#B3382C',
   softDanger: '#FDEEEB',
+  water: '#A5DAD5',
+  ripple: '#D3EFEB',
+  stone: '#FFE2AD',
+  stoneShade: '#E3B566',
 };
 
 export type Colors = typeof lightColors;
@@ -34,4 +38,6 @@ export const darkColors: Colors = {
   softDone: '#1E3D36',
   danger: '#FF9C90',
   softDanger: '#432A30',
+  water: '#1F4560',
+  ripple: '#35627F',
 };

@@ -24,3 +24,10 @@ export function formatTimeAgo(instant: Instant): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** Formats as "45 sec" under a minute, and otherwise as "12 min". */
+export function formatDuration(durationSec: number): string {
+  return durationSec < 60
+    ? `${Math.round(durationSec)} sec`
+    : `${Math.round(durationSec / 60)} min`;
+}

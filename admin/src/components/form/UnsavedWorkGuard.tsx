@@ -1,8 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { type BlockerFunction, NavigationType, useBeforeUnload, useBlocker } from 'react-router';
+import { type BlockerFunction, NavigationType, useBlocker } from 'react-router';
 
 import { DiscardChangesDialog } from './DiscardChangesDialog';
+import { UnloadGuard } from './UnloadGuard';
 
 /** Options for a `navigate` call that follows a save or a delete. */
 export const SKIP_UNSAVED_WARNING = { state: { skipsUnsavedWarning: true } };
@@ -14,17 +15,15 @@ const shouldBlock: BlockerFunction = ({ currentLocation, nextLocation, historyAc
   return !skipsWarning && currentLocation.pathname !== nextLocation.pathname;
 };
 
-function preventUnload(event: BeforeUnloadEvent): void {
-  event.preventDefault();
-}
-
 /** While mounted, asks before the page is left or the tab is closed. */
-export function UnsavedWorkGuard(): ReactElement | null {
+export function UnsavedWorkGuard(): ReactElement {
   const blocker = useBlocker(shouldBlock);
-  useBeforeUnload(preventUnload);
-
-  if (blocker.state !== 'blocked') return null;
   return (
-    <DiscardChangesDialog onConfirm={() => blocker.proceed()} onClose={() => blocker.reset()} />
+    <>
+      <UnloadGuard />
+      {blocker.state === 'blocked' && (
+        <DiscardChangesDialog onConfirm={() => blocker.proceed()} onClose={() => blocker.reset()} />
+      )}
+    </>
   );
 }

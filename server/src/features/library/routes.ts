@@ -3,6 +3,7 @@ import { registerBlogRoutes } from './blog';
 import { registerCourseRoutes } from './courses';
 import { registerReadingRoutes } from './readings';
 import { registerResourceLinkRoutes } from './resourceLinks';
+import { registerStarterLibraryRoutes } from './starterLibrary';
 import { registerTrackRoutes } from './tracks';
 import { registerWisdomRoutes } from './wisdom';
 
@@ -13,4 +14,5 @@ export function registerLibraryRoutes(server: Server): void {
   registerBlogRoutes(server);
   registerWisdomRoutes(server);
   registerResourceLinkRoutes(server);
+  registerStarterLibraryRoutes(server);
 }

@@ -1,0 +1,51 @@
+import { Stack } from '@mui/material';
+import type { AdminCourse } from '@stillpond/contract/routes/admin/courses';
+import type { ReactElement } from 'react';
+import { DataTable } from 'react-admin';
+
+import { Badge } from '../../../components/Badge';
+import { ListPage } from '../../../components/list/ListPage';
+import { RecordLink } from '../../../components/list/RecordLink';
+import { SearchFilter } from '../../../components/list/SearchFilter';
+import { StarterLibraryCard } from '../starter/StarterLibraryCard';
+
+const Column = DataTable.Col<AdminCourse>;
+
+export function CourseListPage(): ReactElement {
+  return (
+    <Stack spacing={2.25}>
+      <ListPage
+        title="Courses and weeks"
+        subtitle="Each week’s theme, daily practice and worksheet"
+        createLabel="New course"
+        sort={{ field: 'order', order: 'ASC' }}
+        filters={<SearchFilter label="Search courses" />}
+        empty={{
+          title: 'No courses yet',
+          message: 'Plan a course of your own, or begin with the starter library below.',
+        }}
+      >
+        <DataTable bulkActionButtons={false}>
+          <Column
+            source="name"
+            label="Course"
+            render={({ id, name, description }) => (
+              <RecordLink to={`/courses/${id}`} detail={description}>
+                {name}
+              </RecordLink>
+            )}
+          />
+          <Column source="weeks" label="Length" render={({ weeks }) => `${weeks} weeks`} />
+          <Column label="Plan" render={(course) => <PlanBadge course={course} />} />
+          <Column source="order" label="Position" />
+        </DataTable>
+      </ListPage>
+      <StarterLibraryCard />
+    </Stack>
+  );
+}
+
+function PlanBadge({ course: { plan, weeks } }: { course: AdminCourse }): ReactElement {
+  if (plan.length === weeks) return <Badge tone="done">Every week planned</Badge>;
+  return <Badge>{`${plan.length} of ${weeks} weeks planned`}</Badge>;
+}
