@@ -17,7 +17,7 @@ export interface UploadListProps {
 }
 
 interface Batch {
-  items: { upload: Upload; values: FieldValues }[];
+  items: { upload: Upload; values: object }[];
 }
 
 /** Appends each uploaded file to the form's `items`. */

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { createUnsupportedFileError, type PreparedFile, type UploadPaths } from './preparedFile';
 
 const READABLE_EXTENSIONS = ['jpg', 'png', 'apng', 'webp', 'gif', 'tif', 'avif'];
-const MAX_SIDE_PIXELS = 1600;
+export const MAX_SIDE_PIXELS = 1600;
 const JPEG_QUALITY = 82;
 
 const MESSAGES = {
