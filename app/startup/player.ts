@@ -7,6 +7,7 @@ import { restoreCheckpoint, watchProgress } from '../stores/playback/checkpoints
 import { watchPracticeExpiry } from '../stores/playback/practiceExpiry';
 import { watchStalls } from '../stores/playback/stallRecovery';
 import { useSessionStore } from '../stores/sessionStore';
+import { loadTimer } from '../stores/timerStore';
 import type { StartupTask } from '../types/startup';
 import type { Unsubscribe } from '../types/subscription';
 import { combineSubscriptions } from '../utils/subscriptions';
@@ -22,8 +23,8 @@ function watchRevocation(): Unsubscribe {
 
 export const playerStartup: StartupTask = {
   async load() {
-    // The app can open without either.
-    await Promise.all([loadDownloads(), restoreCheckpoint()]).catch((error: unknown) =>
+    // The app can open without any of these.
+    await Promise.all([loadDownloads(), loadTimer(), restoreCheckpoint()]).catch((error: unknown) =>
       reportError(error, 'loadPlayer'),
     );
   },

@@ -2,7 +2,7 @@ import { trackSchema } from '@stillpond/contract/records/content';
 import { practiceSessionSchema } from '@stillpond/contract/records/personal';
 import { z } from 'zod';
 
-const timerSchema = z.object({
+export const timerSchema = z.object({
   kind: z.literal('timer'),
   minutes: z.int().positive(),
   /** Null rings only the opening and closing bells. */

@@ -47,6 +47,6 @@ export function buildSession(
   };
 }
 
-export function getSessionTitle({ title, source }: PracticeSession): string {
+export function getSessionTitle({ title, source }: RecordInput<PracticeSession>): string {
   return title ?? i18n.t(`practice:sources.${source}`);
 }

@@ -1,21 +1,11 @@
 import type { Track } from '@stillpond/contract/records/content';
 import type { Course } from '@stillpond/contract/records/course';
 import { getTrackWeek, listAssignedTrackIds } from '@stillpond/contract/rules/coursePlan';
+import { getLengthBand, type LengthBand } from '@stillpond/contract/rules/listening';
 
 import { i18n } from '../configs/i18n';
-import { type CurrentCourse, isWeekComingUp } from './currentCourse';
-
-export interface TrackListing {
-  track: Track;
-  week: number | null;
-  isComingUp: boolean;
-}
-
-export interface TrackSection {
-  key: string;
-  title: string;
-  listings: TrackListing[];
-}
+import type { CurrentCourse } from './currentCourse';
+import { groupIntoSections, type Section } from './sections';
 
 const MEDITATION_SECTION_KEYS = ['thisWeek', 'later', 'earlier', 'byWeek', 'anyTime'] as const;
 type MeditationSectionKey = (typeof MEDITATION_SECTION_KEYS)[number];
@@ -32,25 +22,24 @@ export function listWeekTracks(course: Course, tracks: readonly Track[], week: n
   return [...new Set([...assignedTracks, ...otherTracks])];
 }
 
-/** The tracks of `course`: this week's first if it is the current course, then by week. */
+/**
+ * The tracks of `course`, each with the `week` that it has there. This week's come first and have
+ * the current week, even if an earlier week assigned them too.
+ */
 export function listCourseTracks(
   course: Course,
   tracks: readonly Track[],
-  current: CurrentCourse | null,
-): TrackListing[] {
-  const currentWeek = getCurrentWeek(course, current);
+  currentWeek: number | null,
+): Track[] {
   const thisWeekTracks = new Set(currentWeek ? listWeekTracks(course, tracks, currentWeek) : []);
-  const otherListings = tracks
+  const otherTracks = tracks
     .filter((track) => track.courseIds.includes(course.id) && !thisWeekTracks.has(track))
-    .map((track) => {
-      const week = getTrackWeek(course, track);
-      return { track, week, isComingUp: currentWeek !== null && isWeekComingUp(current, week) };
-    })
-    .sort((a, b) => (a.week ?? 0) - (b.week ?? 0) || a.track.durationSec - b.track.durationSec);
+    .map((track) => ({ ...track, week: getTrackWeek(course, track) }))
+    .sort((a, b) => (a.week ?? 0) - (b.week ?? 0) || a.durationSec - b.durationSec);
 
   return [
-    ...Array.from(thisWeekTracks, (track) => ({ track, week: currentWeek, isComingUp: false })),
-    ...otherListings,
+    ...Array.from(thisWeekTracks, (track) => ({ ...track, week: currentWeek })),
+    ...otherTracks,
   ];
 }
 
@@ -72,23 +61,25 @@ function getSectionKey(week: number | null, currentWeek: number | null): Meditat
   return week > currentWeek ? 'later' : 'earlier';
 }
 
-export function groupByWeek(listings: TrackListing[], currentWeek: number | null): TrackSection[] {
+export function groupMeditations(
+  courseTracks: readonly Track[],
+  currentWeek: number | null,
+  lengthBand: LengthBand | 'all',
+): Section<Track>[] {
+  const meditations = courseTracks
+    .filter(({ kind }) => kind === 'meditation')
+    .filter(({ durationSec }) => lengthBand === 'all' || getLengthBand(durationSec) === lengthBand);
+
   return MEDITATION_SECTION_KEYS.map((key) => ({
-    key,
     title: i18n.t(`practice:sections.${key}`),
-    listings: listings.filter(({ week }) => getSectionKey(week, currentWeek) === key),
-  })).filter((section) => section.listings.length > 0);
+    items: meditations.filter(({ week }) => getSectionKey(week, currentWeek) === key),
+  })).filter(({ items }) => items.length > 0);
 }
 
-/** Topics are typed by hand, so those that differ only in case are one section. */
-export function groupByTopic(listings: TrackListing[]): TrackSection[] {
-  const sections = new Map<string, TrackSection>();
-  for (const listing of listings) {
-    const title = listing.track.topic ?? i18n.t('practice:sections.noTopic');
-    const key = title.toLowerCase();
-    const section = sections.get(key) ?? { key, title, listings: [] };
-    section.listings.push(listing);
-    sections.set(key, section);
-  }
-  return [...sections.values()];
+export function groupTalks(courseTracks: readonly Track[]): Section<Track>[] {
+  const talks = courseTracks.filter(({ kind }) => kind === 'talk');
+  return groupIntoSections(
+    [...talks.filter(({ topic }) => topic), ...talks.filter(({ topic }) => !topic)],
+    ({ topic }) => topic ?? i18n.t('practice:sections.noTopic'),
+  );
 }

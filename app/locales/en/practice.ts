@@ -23,11 +23,10 @@ export const practice = {
   timer: {
     title: 'Just you and a bell',
     message: 'It rings to begin and to end, even offline or with the screen locked.',
-    length: 'How long?',
+    length: 'Length',
     presets: 'Usual lengths',
-    interval: 'Bells in between',
+    interval: 'Interval bell',
     noInterval: 'None',
-    everyMinutes: 'Every {{minutes, number}} min',
     begin: 'Begin',
   },
   player: {
@@ -108,12 +107,10 @@ export const practice = {
     emptyTitle: 'No practice yet',
     emptyMessage: 'Anything of a minute or more will be kept here.',
     completed: 'Completed',
-    partial: 'Part of the practice',
-    manual: 'Without the app',
+    partial: 'In part',
   },
   editor: {
     addTitle: 'Add a practice',
-    editTitle: 'Edit practice',
     date: 'Day',
     minutes: 'Minutes',
     minutesError: 'Please give whole minutes, from 1 to {{max, number}}.',

@@ -2,6 +2,8 @@ import { DownloadsScreen } from '../../screens/subpages/practice/DownloadsScreen
 import { OfflinePracticeScreen } from '../../screens/subpages/practice/OfflinePracticeScreen';
 import { PlayerScreen } from '../../screens/subpages/practice/PlayerScreen';
 import { PracticeFinishedScreen } from '../../screens/subpages/practice/PracticeFinishedScreen';
+import { PracticeHistoryScreen } from '../../screens/subpages/practice/PracticeHistoryScreen';
+import { SessionEditorScreen } from '../../screens/subpages/practice/SessionEditorScreen';
 import { RootStack, type ScreenGroup } from '../RootStack';
 
 export const playerScreens: ScreenGroup = {
@@ -19,6 +21,8 @@ export const playerScreens: ScreenGroup = {
         options={{ animation: 'fade' }}
       />
       <RootStack.Screen name="OfflinePractice" component={OfflinePracticeScreen} />
+      <RootStack.Screen name="PracticeHistory" component={PracticeHistoryScreen} />
+      <RootStack.Screen name="SessionEditor" component={SessionEditorScreen} />
       <RootStack.Screen name="Downloads" component={DownloadsScreen} />
     </>
   ),

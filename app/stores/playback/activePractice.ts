@@ -6,8 +6,10 @@ import { reportError } from '../../services/crashService';
 import type { ActivePractice, Playable } from '../../types/playback';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { createId } from '../../utils/ids';
+import { createListeningMeter } from '../../utils/listeningMeter';
 import { buildSession, getCourseAttribution } from '../../utils/practiceSession';
 import { showErrorToast, showToast } from '../../utils/toast';
+import { getToday } from '../clockStore';
 import { getCurrentCourse } from '../currentCourse';
 import { practiceSessionStore } from '../recordStores';
 import { loadAudio, unloadAudio } from './audioLoader';
@@ -15,14 +17,14 @@ import { type PlaybackState, usePlaybackStore } from './playbackStore';
 
 const { getInitialState, getState, setState } = usePlaybackStore;
 
-function createActivePractice(playable: Playable): ActivePractice {
+/** Long enough that a pause across midnight does not split a practice. */
+const STALE_SESSION_AGE_MS = 6 * 60 * 60 * 1000;
+
+export function createSessionStart(): ActivePractice['session'] {
   const now = getServices().clock.now();
   const date = getLocalDay(now);
   const attribution = getCourseAttribution(getCurrentCourse(), date);
-  return {
-    playable,
-    session: { id: createId(), startedAt: now.toISOString(), date, ...attribution },
-  };
+  return { id: createId(), startedAt: now.toISOString(), date, ...attribution };
 }
 
 /**
@@ -48,8 +50,23 @@ export function beginPractice(playable: Playable): void {
     unloadAudio();
     saveSession(getState()).catch(showSaveFailure);
   }
-  setState({ ...getInitialState(), practice: createActivePractice(playable) });
+  setState({ ...getInitialState(), practice: { playable, session: createSessionStart() } });
   void loadAudio();
+}
+
+/** Minutes count on the day they are played, so continuing on a later day starts a new session. */
+export function renewStaleSession(): void {
+  const { practice, status } = getState();
+  if (!practice || status !== 'paused' || practice.session.date === getToday()) {
+    return;
+  }
+  const ageMs = getServices().clock.now().getTime() - Date.parse(practice.session.startedAt);
+  if (ageMs >= STALE_SESSION_AGE_MS) {
+    setState({
+      practice: { ...practice, session: createSessionStart() },
+      meter: createListeningMeter(0),
+    });
+  }
 }
 
 /** Never rejects. If the session cannot be saved, the practice stays active and paused. */

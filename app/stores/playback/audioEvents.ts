@@ -4,7 +4,7 @@ import type { MediaFailure } from '../../types/playback';
 import type { Unsubscribe } from '../../types/subscription';
 import { recordSnapshot } from '../../utils/listeningMeter';
 import { canPlayNow } from '../downloads/downloadsStore';
-import { endPractice } from './activePractice';
+import { endPractice, renewStaleSession } from './activePractice';
 import { handleAudioFailure } from './audioLoader';
 import { selectDurationSec, usePlaybackStore } from './playbackStore';
 
@@ -17,6 +17,11 @@ export function inferFailure(): MediaFailure {
 }
 
 function handleSnapshot(snapshot: AudioSnapshot): void {
+  // The lock screen resumes without `resumePlayback`.
+  if (snapshot.state === 'playing') {
+    renewStaleSession();
+  }
+
   const previous = getState();
   // The clamp keeps a timer's closing bell out of the minutes practised.
   const positionSec = Math.min(snapshot.positionSec, selectDurationSec(previous));

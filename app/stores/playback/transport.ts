@@ -1,5 +1,6 @@
 import { getServices } from '../../services/appServices';
 import { recordSeek } from '../../utils/listeningMeter';
+import { renewStaleSession } from './activePractice';
 import { clampPosition, loadAudio, unloadAudio } from './audioLoader';
 import { usePlaybackStore } from './playbackStore';
 
@@ -8,6 +9,7 @@ const { getState, setState } = usePlaybackStore;
 export const SKIP_SEC = 15;
 
 export function resumePlayback(): void {
+  renewStaleSession();
   if (getState().loadId === null) {
     void loadAudio();
   } else {

@@ -1,3 +1,4 @@
+import type { Track } from '@stillpond/contract/records/content';
 import { getDisplayMinutes } from '@stillpond/contract/rules/listening';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/spacing';
 import { useDownloadProgress } from '../../../hooks/useDownloadProgress';
 import { useStartPractice } from '../../../hooks/useStartPractice';
-import type { TrackListing } from '../../../utils/trackSections';
 import { Cover } from '../../art/Cover';
 import { Badge } from '../../common/badge/Badge';
 import { Touchable } from '../../common/buttons/Touchable';
@@ -16,11 +16,18 @@ import { Text } from '../../common/text/Text';
 import { DownloadButton } from './DownloadButton';
 import { DownloadLabel } from './DownloadLabel';
 
+interface TrackRowProps {
+  track: Track;
+  /** Null shows no badge. */
+  week: number | null;
+  isComingUp: boolean;
+}
+
 export const TrackRow = memo(function TrackRow({
   track,
   week,
   isComingUp,
-}: TrackListing): ReactElement {
+}: TrackRowProps): ReactElement {
   const { t } = useTranslation();
   const startPractice = useStartPractice();
   const { status } = useDownloadProgress([track]);

@@ -9,7 +9,7 @@ import { useDownloadProgress } from '../../../../hooks/useDownloadProgress';
 import { useContentStore } from '../../../../stores/contentStore';
 import type { Playable } from '../../../../types/playback';
 import { getPlayableTitle } from '../../../../utils/practice';
-import { listCourseTracks } from '../../../../utils/trackSections';
+import { getCurrentWeek, listCourseTracks } from '../../../../utils/trackSections';
 import { Badge } from '../../../common/badge/Badge';
 import { Text } from '../../../common/text/Text';
 import { DownloadLabel } from '../DownloadLabel';
@@ -24,7 +24,7 @@ function CourseBadge({ track }: { track: Track }): ReactElement | null {
     return null;
   }
 
-  const week = listCourseTracks(course, [track], current)[0]?.week;
+  const week = listCourseTracks(course, [track], getCurrentWeek(course, current))[0]?.week;
   const label = week ? t('player.weekAndCourse', { week, course: course.name }) : course.name;
   return <Badge label={label} />;
 }
