@@ -1,1 +1,82 @@
-export const account = {} as const;
+export const account = {
+  fields: {
+    displayName: 'Display name',
+    displayNameHint: 'Other members see this. It need not be your real name.',
+    email: 'E-mail address',
+    emailHint: 'Never shown to other members.',
+    password: 'Password',
+    currentPassword: 'Current password',
+    newPassword: 'New password',
+    newPasswordHint: 'A few unrelated words work well.',
+    code: 'Six-digit code',
+  },
+  register: {
+    title: 'Register',
+    introduction:
+      'An account keeps your journal safe if you change phone, and opens the community.',
+    submit: 'Create account',
+    signIn: 'I already have an account',
+    done: 'Your account is ready',
+  },
+  signIn: {
+    title: 'Sign in',
+    introduction: 'Welcome back. Your journal and your course will be just as you left them.',
+    expired: 'Your sign-in has ended. Nothing is lost. Please sign in again.',
+    submit: 'Sign in',
+    useCode: 'E-mail me a code instead',
+    resetPassword: 'Forgotten your password?',
+    done: 'You are signed in',
+  },
+  code: {
+    title: 'Check your e-mail',
+    sent: 'We have written to {{email}}. Please enter the code from that e-mail.',
+    sentIfRegistered: 'If {{email}} has an account, a code is on its way there.',
+    hint: 'It works for {{minutes, number}} minutes. If it has not come, try your spam folder.',
+    submit: 'Confirm',
+    submitWithPassword: 'Save and sign in',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+  },
+  overview: {
+    title: 'Account',
+    backup: 'Backup',
+    guestTitle: 'No account on this phone',
+    guestMessage: 'You do not need one to practise. It adds a backup and the community.',
+  },
+  changeName: {
+    title: 'Change name',
+    done: 'Your name is changed',
+  },
+  changePassword: {
+    title: 'Change password',
+    introduction: 'Any other phones will ask you to sign in again. They lose nothing.',
+    done: 'Your password is changed',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    backedUp: 'Everything is backed up. Your journal will be back when you sign in again.',
+    warningTitle: 'Not everything is backed up',
+    localOnly_one:
+      '{{count}} entry is only on this phone. It will be hidden here until you sign in again, and lost if you remove the app.',
+    localOnly_other:
+      '{{count}} entries are only on this phone. They will be hidden here until you sign in again, and lost if you remove the app.',
+    unconfirmed:
+      'We could not check your backup just now. Your journal will be hidden on this phone until you sign in again.',
+    done: 'You are signed out',
+  },
+  deletion: {
+    title: 'Delete account',
+    introduction:
+      'This removes your details, your backup and your Contact messages from the server. Your community posts stay, shown as “Former member”.',
+    journalChoice: 'Your journal and practice history',
+    keep: 'Keep them on this phone',
+    keepDescription: 'You can carry on without an account.',
+    erase: 'Remove them from this phone too',
+    submit: 'Delete my account',
+    confirmTitle: 'Delete your account?',
+    confirmKeep: 'This cannot be undone. Your journal stays on this phone.',
+    confirmErase: 'This cannot be undone. Your journal is removed from this phone too.',
+    done: 'Your account is deleted',
+  },
+} as const;

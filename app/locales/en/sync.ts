@@ -1,1 +1,29 @@
-export const sync = {} as const;
+export const sync = {
+  status: {
+    guest: 'Only on this phone',
+    guestMessage: 'To keep your journal if this phone is lost, back it up or export a copy.',
+    expired: 'Backup is paused',
+    expiredMessage: 'Your sign-in has ended. Everything is still on this phone.',
+    notesOff: 'Notes are only on this phone',
+    notesOffMessage: 'You chose not to back them up. You can change that, or export a copy.',
+    checking: 'Checking your backup…',
+    waiting_one: '{{count}} change is waiting for backup',
+    waiting_other: '{{count}} changes are waiting for backup',
+    backedUp: 'Backed up',
+    backedUpExceptNotes: 'Backed up, apart from your notes',
+  },
+  actions: {
+    register: 'Back up with an account',
+    signIn: 'Sign in again',
+    openSettings: 'Backup settings',
+    export: 'Export a copy',
+    syncNow: 'Back up now',
+  },
+  uploadNotice:
+    'Once you are signed in, the practice, reviews and favourites on this phone are uploaded to your account.',
+  notesSwitch: {
+    label: 'Back up my notes',
+    on: 'Notes and worksheets are uploaded and stored encrypted. Facilitators cannot read them.',
+    off: 'Notes and worksheets stay on this phone only. Any that were backed up before stay in your account.',
+  },
+} as const;

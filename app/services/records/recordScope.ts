@@ -6,6 +6,7 @@ import {
 import { z } from 'zod';
 
 import type { StoredCollection } from '../../types/storage';
+import { createTaskQueue } from '../../utils/taskQueue';
 import { createCollection } from '../storage/collection';
 import { createOutbox, EMPTY_OUTBOX } from './outbox';
 import { Replica, type ReplicaDependencies } from './replica';
@@ -16,6 +17,8 @@ export interface RecordScope {
   ownerEmail: string | null;
   replicas: { [Name in CollectionName]: Replica<RecordTypes[Name]> };
   openDrafts: <Draft>(schema: z.ZodType<Draft>) => StoredCollection<Draft>;
+  /** Serialises syncs, moves and evictions. A save never waits for it. */
+  runExclusive: <Result>(task: () => Promise<Result>) => Promise<Result>;
   isEmpty: () => Promise<boolean>;
   /** Removes the whole scope from the phone, with whatever is not backed up. */
   erase: () => Promise<void>;
@@ -54,6 +57,7 @@ export function createRecordScope(
       notes: createReplica('notes'),
     },
     openDrafts: (schema) => createCollection(keyValueStore, `${prefix}drafts`, schema),
+    runExclusive: createTaskQueue(),
     isEmpty: async () => (await listKeys()).length === 0,
     async erase() {
       const keys = await listKeys();

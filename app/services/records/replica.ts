@@ -46,7 +46,7 @@ export class Replica<Content extends PersonalRecord> {
 
   constructor(
     name: string,
-    readonly schema: z.ZodType<Synced<Content>>,
+    private readonly schema: z.ZodType<Synced<Content>>,
     private readonly outbox: Outbox,
     private readonly dependencies: ReplicaDependencies,
   ) {
@@ -70,6 +70,10 @@ export class Replica<Content extends PersonalRecord> {
 
   listPendingIds(): Promise<string[]> {
     return this.enqueue(async () => [...(await this.outbox.getIds())]);
+  }
+
+  countPending(): Promise<number> {
+    return this.enqueue(async () => (await this.outbox.getIds()).size);
   }
 
   /** Also drops an id that a failed save left in the outbox with no record. */
@@ -102,7 +106,8 @@ export class Replica<Content extends PersonalRecord> {
   }
 
   /** Merges a page from the server. A record leaves the outbox once the server has all of it. */
-  applyPage(remoteRecords: Synced<Content>[], cursor: string): Promise<void> {
+  applyPage(items: unknown[], cursor: string): Promise<void> {
+    const remoteRecords = items.flatMap((item) => this.schema.safeParse(item).data ?? []);
     return this.enqueue(async () => {
       const storedRecords = await this.readForUpdate(remoteRecords.map((record) => record.id));
       const syncedIds: string[] = [];

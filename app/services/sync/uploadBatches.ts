@@ -2,11 +2,15 @@ import { LIMITS } from '@stillpond/contract/limits';
 import type { PersonalRecord } from '@stillpond/contract/records/personal';
 import type { Synced, VersionVector } from '@stillpond/contract/records/synced';
 
-import type { Replica } from '../records/replica';
 import { includesVector } from '../records/versionVector';
 
 /** Small enough to go up and come back within the request timeout on a weak signal. */
 const MAX_BATCH_BYTES = 128 * 1024;
+
+interface PendingRecords {
+  listPendingIds: () => Promise<string[]>;
+  readPending: (id: string) => Promise<Synced<PersonalRecord> | undefined>;
+}
 
 function countBytes(record: unknown): number {
   return new TextEncoder().encode(JSON.stringify(record)).length;
@@ -16,18 +20,18 @@ function countBytes(record: unknown): number {
  * Returns a function that reads the next batch of pending records. It returns a record again only
  * after that record has changed, so one that the server refuses cannot hold up the rest.
  */
-export function createBatchReader<Content extends PersonalRecord>(
-  replica: Replica<Content>,
-): () => Promise<Synced<Content>[]> {
+export function createBatchReader(
+  replica: PendingRecords,
+): () => Promise<Synced<PersonalRecord>[]> {
   const sentVectors = new Map<string, VersionVector>();
 
-  function isSent({ id, versionVector }: Synced<Content>): boolean {
+  function isSent({ id, versionVector }: Synced<PersonalRecord>): boolean {
     const sentVector = sentVectors.get(id);
     return sentVector !== undefined && includesVector(sentVector, versionVector);
   }
 
   return async () => {
-    const batch: Synced<Content>[] = [];
+    const batch: Synced<PersonalRecord>[] = [];
     let byteCount = 0;
     for (const id of await replica.listPendingIds()) {
       const record = await replica.readPending(id);

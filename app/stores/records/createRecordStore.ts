@@ -1,3 +1,4 @@
+import type { PersonalRecord } from '@stillpond/contract/records/personal';
 import type {
   CollectionName,
   RecordTypes,
@@ -6,6 +7,7 @@ import type {
 } from '@stillpond/contract/records/synced';
 import { createStore, type StoreApi } from 'zustand';
 
+import { reportError } from '../../services/crashService';
 import {
   discardConflict,
   removeRecord,
@@ -15,7 +17,7 @@ import {
 import type { Replica } from '../../services/records/replica';
 import type { LoadStatus, RecordInput, RecordSnapshot, SaveOptions } from '../../types/records';
 import type { Unsubscribe } from '../../types/subscription';
-import { getRecordScope, subscribeToOwnerChange } from './recordScopeStore';
+import { adoptGuestRecords, getRecordScope, subscribeToOwnerChange } from './recordScopeStore';
 import { createRecordSnapshot } from './recordSnapshot';
 
 interface RecordState<Content> extends RecordSnapshot<Content> {
@@ -33,6 +35,14 @@ export interface RecordStore<Content> extends Omit<StoreApi<RecordState<Content>
   remove: (id: string) => Promise<void>;
   restoreConflict: (id: string, revision: Revision) => Promise<void>;
   discardConflict: (id: string, revision: Revision) => Promise<void>;
+}
+
+/** Just after a sign-in, the collection would otherwise appear empty for a moment. */
+async function readAfterAdoption<Content extends PersonalRecord>(
+  replica: Replica<Content>,
+): Promise<Synced<Content>[]> {
+  await adoptGuestRecords().catch((error: unknown) => reportError(error, 'adoptGuestRecords'));
+  return replica.readAll();
 }
 
 export function createRecordStore<Name extends CollectionName>(
@@ -58,7 +68,7 @@ export function createRecordStore<Name extends CollectionName>(
     });
     const isActive = (): boolean => store.getState().activeLoad?.unsubscribe === unsubscribe;
 
-    const promise = replica.readAll().then(
+    const promise = readAfterAdoption(replica).then(
       (records) => {
         // A record that the subscription has delivered is at least as new as this read.
         records.forEach((record) =>

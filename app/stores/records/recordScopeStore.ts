@@ -1,23 +1,25 @@
 import { createStore } from 'zustand';
 
 import { getServices } from '../../services/appServices';
+import { moveScope } from '../../services/records/moveScope';
 import { createRecordScope, type RecordScope } from '../../services/records/recordScope';
 import type { Unsubscribe } from '../../types/subscription';
 import { createId } from '../../utils/ids';
+import { useSessionStore } from '../sessionStore';
 
 interface RecordScopeState {
-  /** Null for the guest. */
-  ownerEmail: string | null;
   /** A scope is opened once, because it serialises the writes to its records. */
   openScopes: readonly RecordScope[];
+  /** The session generation in which the guest's scope was last emptied into the member's. */
+  adoptedGeneration: number | null;
 }
 
 const recordScopeStore = createStore<RecordScopeState>(() => ({
-  ownerEmail: null,
   openScopes: [],
+  adoptedGeneration: null,
 }));
 
-export function openRecordScope(ownerEmail: string | null): RecordScope {
+function openRecordScope(ownerEmail: string | null): RecordScope {
   const { openScopes } = recordScopeStore.getState();
   const openScope = openScopes.find((scope) => scope.ownerEmail === ownerEmail);
   if (openScope) {
@@ -29,15 +31,49 @@ export function openRecordScope(ownerEmail: string | null): RecordScope {
   return scope;
 }
 
-/** The records of the person who is using the phone. */
+/** The records of the person who is using the phone. Only the session decides who that is. */
 export function getRecordScope(): RecordScope {
-  return openRecordScope(recordScopeStore.getState().ownerEmail);
+  return openRecordScope(useSessionStore.getState().member?.email ?? null);
 }
 
 export function subscribeToOwnerChange(listener: () => void): Unsubscribe {
-  return recordScopeStore.subscribe((state, previousState) => {
-    if (state.ownerEmail !== previousState.ownerEmail) {
+  return useSessionStore.subscribe((session, previousSession) => {
+    if (session.member?.email !== previousSession.member?.email) {
       listener();
     }
   });
+}
+
+/** Moves the guest's records to the member. Runs at every launch too, to finish a move cut short. */
+export function adoptGuestRecords(): Promise<void> {
+  const { generation } = useSessionStore.getState();
+  const scope = getRecordScope();
+  const guestScope = openRecordScope(null);
+  return guestScope.runExclusive(async () => {
+    if (scope === guestScope || recordScopeStore.getState().adoptedGeneration === generation) {
+      return;
+    }
+    if (!(await guestScope.isEmpty())) {
+      await moveScope(guestScope, scope);
+    }
+    recordScopeStore.setState({ adoptedGeneration: generation });
+  });
+}
+
+/** For a member who is about to become a guest. If they do not, they adopt the records again. */
+export function moveRecordsToGuest(scope: RecordScope): Promise<void> {
+  const guestScope = openRecordScope(null);
+  return guestScope.runExclusive(() =>
+    moveScope(scope, guestScope).catch((error: unknown) => {
+      recordScopeStore.setState({ adoptedGeneration: null });
+      throw error;
+    }),
+  );
+}
+
+export async function eraseRecordScope(scope: RecordScope): Promise<void> {
+  await scope.erase();
+  recordScopeStore.setState(({ openScopes }) => ({
+    openScopes: openScopes.filter((openScope) => openScope !== scope),
+  }));
 }

@@ -4,4 +4,7 @@ export type AccountRoutes = ParamList<{
   Register: undefined;
   SignIn: undefined;
   Account: undefined;
+  ChangeName: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
 }>;

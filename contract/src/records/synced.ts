@@ -51,7 +51,6 @@ export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodType<RecordTypes[N
   notes: noteSchema,
 };
 
-/** In sync order: what Home shows comes first. */
 export const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS) as CollectionName[];
 
 function createSyncedSchema<Content>(schema: z.ZodType<Content>): z.ZodType<Synced<Content>> {

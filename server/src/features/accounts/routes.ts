@@ -8,7 +8,7 @@ import { runWithCredentials } from './credentials';
 import { registerDeletionPage } from './deletionPage';
 import { mailCode } from './mailCode';
 import { changeDisplayName, deleteMember } from './members';
-import { replacePassword } from './passwordChange';
+import { changePassword } from './passwordChange';
 import { startRegistration } from './registration';
 import { deleteToken } from './sessions';
 import { signInWithCode, signInWithNewPassword, signInWithPassword } from './signIn';
@@ -57,15 +57,7 @@ function registerMemberRoutes(server: Server): void {
   });
 
   registerRoute(server, accountRoutes.changePassword, async ({ body, caller, request }) => {
-    const clientAddress = getClientAddress(request);
-    const credentials = {
-      email: caller.member.email,
-      password: body.currentPassword,
-      clientAddress,
-    };
-    await runWithCredentials(server, credentials, (db, member) =>
-      replacePassword({ ...server, db }, member, body.password, caller.tokenId),
-    );
+    await changePassword(server, caller, { ...body, clientAddress: getClientAddress(request) });
     return {};
   });
 

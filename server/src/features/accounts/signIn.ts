@@ -1,8 +1,9 @@
 import type { MemberSession } from '@stillpond/contract/routes/accounts';
 
+import type { Credentials } from '../../platform/auth/passwordThrottle';
 import { type ChallengeAnswer, createInvalidCodeError, redeemChallenge } from './challenges';
 import type { AccountContext } from './context';
-import { type Credentials, runWithCredentials } from './credentials';
+import { runWithCredentials } from './credentials';
 import { replacePassword } from './passwordChange';
 import { completeRegistration } from './registration';
 import { createMemberSession } from './sessions';

@@ -8,11 +8,13 @@ import type { RecordScope } from '../records/recordScope';
 import { createBatchReader } from './uploadBatches';
 
 /** Fixed for a whole sync, so that a sign-in during it cannot mix two people's records. */
-export interface SyncAccount {
+interface SyncAccount {
   api: ApiClient;
   scope: RecordScope;
   memberId: string;
   token: string;
+  /** Checked before every request, so that a long sync stops as soon as it is turned off. */
+  isEnabled: (collection: CollectionName) => boolean;
 }
 
 async function sendBatch(
@@ -35,28 +37,36 @@ async function sendBatch(
   }
 }
 
-/** Uploads and downloads until neither side has anything new. Safe to interrupt and to repeat. */
-export async function syncCollection<Name extends CollectionName>(
-  account: SyncAccount,
-  collection: Name,
-): Promise<void> {
+async function syncCollection(account: SyncAccount, collection: CollectionName): Promise<void> {
   const replica = account.scope.replicas[collection];
   const readBatch = createBatchReader(replica);
   let cursor = await replica.readCursor();
   let batch = await readBatch();
-  let page: SyncResponse;
+  let hasMore = true;
 
-  do {
-    page = await sendBatch(account, collection, batch, cursor);
+  while ((hasMore || batch.length > 0) && account.isEnabled(collection)) {
+    const page = await sendBatch(account, collection, batch, cursor);
     if (page.reset || cursor === undefined) {
       await replica.markAllPending();
     }
     if (page.items.length > 0 || page.cursor !== cursor) {
-      const records = page.items.flatMap((item) => replica.schema.safeParse(item).data ?? []);
-      await replica.applyPage(records, page.cursor);
+      await replica.applyPage(page.items, page.cursor);
     }
-    cursor = page.cursor;
+    ({ cursor, hasMore } = page);
     // A later page may show that the server has a pending record already, so downloads go first.
-    batch = page.hasMore ? [] : await readBatch();
-  } while (page.hasMore || batch.length > 0);
+    batch = hasMore ? [] : await readBatch();
+  }
+}
+
+/**
+ * Uploads and downloads until neither side has anything new. Safe to interrupt and to repeat.
+ * When one collection fails, the others still finish before it rejects.
+ */
+export async function syncCollections(
+  account: SyncAccount,
+  collections: CollectionName[],
+): Promise<void> {
+  const syncs = collections.map((collection) => syncCollection(account, collection));
+  await Promise.allSettled(syncs);
+  await Promise.all(syncs);
 }

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { setNotesBackup, useSyncStore } from '../../stores/syncStore';
+import { SwitchRow } from '../common/rows/SwitchRow';
+
+export function NotesBackupSwitch(): ReactElement {
+  const { t } = useTranslation('sync');
+  const isNotesBackupOn = useSyncStore((state) => state.isNotesBackupOn);
+  const change = useAsyncAction('setNotesBackup', setNotesBackup);
+
+  return (
+    <SwitchRow
+      label={t('notesSwitch.label')}
+      description={t(isNotesBackupOn ? 'notesSwitch.on' : 'notesSwitch.off')}
+      checked={isNotesBackupOn}
+      onChange={change.run}
+    />
+  );
+}
