@@ -1,7 +1,8 @@
 import type { Command } from 'commander';
 
 import { exportPack } from '../features/packs/exportPack';
-import { importPack, type ImportProgress } from '../features/packs/importPack';
+import { importPack } from '../features/packs/importPack';
+import type { ImportProgress } from '../features/packs/packMedia';
 import { systemClock } from '../platform/clock';
 import { parseSettings, readEnvironment } from '../platform/config';
 import { MediaStore } from '../platform/media/mediaStore';

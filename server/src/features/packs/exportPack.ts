@@ -5,7 +5,7 @@ import { OperatorError } from '../../platform/errors';
 import type { Server } from '../../platform/server';
 import { getProvider } from '../provider/provider';
 import { FIELD_EXPORTERS, type ExportLinks } from './exportFields';
-import { PACK_FORMAT, PACK_LAYOUT, type PackTable } from './format';
+import { PACK_FORMAT, PACK_LAYOUT, PACK_TABLES, type PackTable } from './format';
 import { loadLibrary, type Library } from './loadLibrary';
 import { formatPackFile } from './packFiles';
 
@@ -18,8 +18,7 @@ export async function exportPack(
   const { rows, slugs } = await loadLibrary(db);
   const mediaKeysByFile = new Map<string, string>();
   const links = createLinks(slugs, mediaKeysByFile);
-  const tables = Object.keys(rows) as PackTable[];
-  const textFiles = tables.flatMap((table) => buildTextFiles(table, rows, links));
+  const textFiles = PACK_TABLES.flatMap((table) => buildTextFiles(table, rows, links));
   // The manifest comes last, so that an interrupted export cannot be imported.
   const name = `${(await getProvider(db)).name} library`;
   textFiles.push([PACK_LAYOUT.manifest, { format: PACK_FORMAT, name }]);

@@ -113,7 +113,16 @@ export const PACK_SCHEMAS = {
 };
 
 /** The kinds of record in a pack, named after their tables. */
-export type PackTable = Exclude<keyof typeof PACK_SCHEMAS, 'manifest'>;
+export const PACK_TABLES = [
+  'courses',
+  'tracks',
+  'readings',
+  'blogPosts',
+  'wisdomItems',
+  'resources',
+] as const;
+export type PackTable = (typeof PACK_TABLES)[number];
+
 export type PackManifest = z.infer<typeof PACK_SCHEMAS.manifest>;
 export type PackFields<Table extends PackTable> = z.infer<(typeof PACK_SCHEMAS)[Table]>;
 
@@ -124,6 +133,6 @@ export interface PackEntry<Fields> {
   fields: Fields;
 }
 
-export type Pack = { manifest: PackManifest } & {
+export type Pack = { directory: string; manifest: PackManifest } & {
   [Table in PackTable]: PackEntry<PackFields<Table>>[];
 };

@@ -1,18 +1,12 @@
-import { createReadStream } from 'node:fs';
-
 import { sql } from 'kysely';
 
-import { storeMedia, type MediaFile } from '../../platform/media/mediaFiles';
+import type { Database } from '../../platform/database/database';
 import type { Server } from '../../platform/server';
+import { PACK_TABLES } from './format';
 import { importLibrary } from './importLibrary';
-import { inspectPackMedia } from './packMedia';
+import { importPackMedia, type ImportProgress } from './packMedia';
 import { readPack } from './readPack';
 import { RecordImporter } from './recordImporter';
-
-export interface ImportProgress {
-  completedCount: number;
-  totalCount: number;
-}
 
 interface ImportSummary {
   name: string;
@@ -34,20 +28,24 @@ export async function importPack(
   onProgress?: (progress: ImportProgress) => void,
 ): Promise<ImportSummary> {
   const pack = await readPack(directory);
-  const packMedia = await inspectPackMedia(directory, pack);
+  const mediaFiles = await importPackMedia(context, pack, onProgress);
   const { name, notice } = pack.manifest;
-
-  const mediaFiles = new Map<string, MediaFile>();
-  for (const [index, { file, filePath, format }] of packMedia.entries()) {
-    mediaFiles.set(file, await storeMedia(context, createReadStream(filePath), format));
-    onProgress?.({ completedCount: index + 1, totalCount: packMedia.length });
-  }
 
   return context.db.transaction().execute(async (db) => {
     // Imports that overlap take turns, so the second finds the records of the first.
     await sql`lock table pack_entries in exclusive mode`.execute(db);
+    await forgetDeletionsIfEmpty(db);
     const importer = new RecordImporter(db, name, context.clock.now());
     await importLibrary(importer, pack, mediaFiles);
     return { name, notice, ...importer.counts };
   });
+}
+
+/** A provider who has deleted every course is starting again, and expects the whole pack. */
+async function forgetDeletionsIfEmpty(db: Database): Promise<void> {
+  const liveIds = PACK_TABLES.map((table) => sql`select id from ${sql.table(table)}`);
+  await sql`
+    delete from pack_entries
+    where not exists (select from courses) and record_id not in (${sql.join(liveIds, sql` union `)})
+  `.execute(db);
 }

@@ -1,67 +1,81 @@
-import { fileTypeFromFile } from 'file-type';
-import { parseFile } from 'music-metadata';
+import { copyFile, mkdir } from 'node:fs/promises';
+import path from 'node:path';
 
-import type { MediaFormat } from '../../platform/media/mediaFiles';
+import { ApiError } from '../../platform/errors';
+import { storeTemporaryFile, type MediaFile } from '../../platform/media/mediaFiles';
+import type { Server } from '../../platform/server';
+import type { PreparedFile, UploadPaths } from '../uploads/preparedFile';
 import type { Pack } from './format';
 import { createPackError, resolvePackFile } from './packFiles';
 
-const MEDIA_FIELDS = {
-  audio: {
-    detectFormat: detectAudioFormat,
-    advice: 'Please use an undamaged MP3 or AAC (M4A) file.',
-  },
-  image: { detectFormat: detectImageFormat, advice: 'Please use a JPEG, PNG or WebP file.' },
+/** Loaded on first use, because the codecs are large. */
+const PREPARERS: Record<'audio' | 'image', (paths: UploadPaths) => Promise<PreparedFile>> = {
+  audio: async (paths) => (await import('../uploads/audio/prepareAudio')).prepareAudio(paths),
+  image: async (paths) => (await import('./preparePackImage')).preparePackImage(paths),
 };
+
+export interface ImportProgress {
+  completedCount: number;
+  totalCount: number;
+}
 
 interface MediaReference {
   source: string;
-  field: keyof typeof MEDIA_FIELDS;
-  /** As the pack writes it. */
+  field: keyof typeof PREPARERS;
+  /** The path as the pack writes it. */
   file: string;
 }
 
-interface PackMedia {
-  file: string;
-  filePath: string;
-  format: MediaFormat;
-}
+/**
+ * Gives each file the checks of an upload, and stores none unless all pass.
+ * Returns the stored files by their path in the pack.
+ */
+export function importPackMedia(
+  context: Pick<Server, 'db' | 'media' | 'clock'>,
+  pack: Pack,
+  onProgress?: (progress: ImportProgress) => void,
+): Promise<Map<string, MediaFile>> {
+  const references = listMediaReferences(pack);
+  return context.media.withTemporaryFile(async (stagingDirectory) => {
+    await mkdir(stagingDirectory);
+    const stagedFiles = new Map<string, PreparedFile>();
+    for (const [index, reference] of references.entries()) {
+      const outputPath = path.join(stagingDirectory, String(index));
+      stagedFiles.set(reference.file, await stageFile(pack.directory, reference, outputPath));
+      onProgress?.({ completedCount: index + 1, totalCount: references.length });
+    }
 
-/** Checks every file that the pack refers to, judging each by its contents. */
-export async function inspectPackMedia(directory: string, pack: Pack): Promise<PackMedia[]> {
-  const media: PackMedia[] = [];
-  for (const { source, field, file } of listMediaReferences(pack)) {
-    const filePath = await resolvePackFile(directory, file);
-    if (filePath === null) throw createPackError(source, field, `The pack has no file "${file}".`);
-    const { detectFormat, advice } = MEDIA_FIELDS[field];
-    const format = await detectFormat(filePath).catch(() => null);
-    if (!format) throw createPackError(source, field, `Phones cannot open "${file}". ${advice}`);
-    media.push({ file, filePath, format });
-  }
-  return media;
+    const mediaFiles = new Map<string, MediaFile>();
+    for (const [file, staged] of stagedFiles) {
+      mediaFiles.set(file, await storeTemporaryFile(context, staged.path, staged));
+    }
+    return mediaFiles;
+  });
 }
 
 function listMediaReferences({ tracks, wisdomItems }: Pack): MediaReference[] {
-  return [
-    ...tracks.map(({ source, fields }): MediaReference => ({
-      source,
-      field: 'audio',
-      file: fields.audio,
-    })),
-    ...wisdomItems.flatMap(({ source, fields }): MediaReference[] =>
-      fields.image === null ? [] : [{ source, field: 'image', file: fields.image }],
-    ),
-  ];
+  const references: MediaReference[] = [];
+  for (const { source, fields } of tracks) {
+    references.push({ source, field: 'audio', file: fields.audio });
+  }
+  for (const { source, fields } of wisdomItems) {
+    if (fields.image) references.push({ source, field: 'image', file: fields.image });
+  }
+  return references;
 }
 
-async function detectAudioFormat(filePath: string): Promise<MediaFormat | null> {
-  const { codec = '', duration = 0 } = (await parseFile(filePath, { duration: true })).format;
-  const durationSec = Math.round(duration);
-  if (durationSec === 0) return null;
-  if (codec === 'MPEG-4/AAC') return { extension: 'm4a', durationSec };
-  return codec.endsWith('Layer 3') ? { extension: 'mp3', durationSec } : null;
-}
-
-async function detectImageFormat(filePath: string): Promise<MediaFormat | null> {
-  const extension = (await fileTypeFromFile(filePath))?.ext;
-  return extension === 'jpg' || extension === 'png' || extension === 'webp' ? { extension } : null;
+async function stageFile(
+  packDirectory: string,
+  { source, field, file }: MediaReference,
+  outputPath: string,
+): Promise<PreparedFile> {
+  const inputPath = await resolvePackFile(packDirectory, file);
+  if (inputPath === null) throw createPackError(source, field, `The pack has no file "${file}".`);
+  try {
+    const prepared = await PREPARERS[field]({ inputPath, outputPath });
+    if (prepared.path === inputPath) await copyFile(inputPath, outputPath);
+    return { ...prepared, path: outputPath };
+  } catch (error) {
+    throw error instanceof ApiError ? createPackError(source, field, file, error.message) : error;
+  }
 }

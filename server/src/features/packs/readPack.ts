@@ -28,6 +28,7 @@ export async function readPackManifest(directory: string): Promise<PackManifest>
 /** @throws ApiError `invalid_pack`, naming the file and the field. */
 export async function readPack(directory: string): Promise<Pack> {
   const pack = {
+    directory,
     manifest: await readPackManifest(directory),
     courses: await readDirectory(directory, PACK_LAYOUT.courses, PACK_SCHEMAS.courses),
     tracks: await readDirectory(directory, PACK_LAYOUT.tracks, PACK_SCHEMAS.tracks),

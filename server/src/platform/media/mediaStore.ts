@@ -37,7 +37,7 @@ export class MediaStore {
     try {
       return await use(filePath);
     } finally {
-      await rm(filePath, { force: true });
+      await rm(filePath, { force: true, recursive: true });
     }
   }
 
@@ -57,7 +57,7 @@ export class MediaStore {
     for (const name of await readdir(this.temporaryDirectory)) {
       const filePath = path.join(this.temporaryDirectory, name);
       const { mtime } = await stat(filePath);
-      if (mtime < modifiedBefore) await rm(filePath, { force: true });
+      if (mtime < modifiedBefore) await rm(filePath, { force: true, recursive: true });
     }
   }
 }
