@@ -10,6 +10,7 @@ import { registerHealthRoutes } from './features/health/routes';
 import { registerLibraryRoutes } from './features/library/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerOverviewRoutes } from './features/overview/routes';
+import { registerOpenApiRoutes } from './features/openApi/routes';
 import { registerProviderRoutes } from './features/provider/routes';
 import { registerReviewRoutes } from './features/reviews/routes';
 import { registerSettingsRoutes } from './features/settings/routes';
@@ -24,6 +25,7 @@ import type { Server, ServerDependencies } from './platform/server';
 
 /** Each entry registers one feature's routes and jobs, and may reject to stop the start. */
 const FEATURES: ((server: Server, catalog: Catalog) => void | Promise<void>)[] = [
+  registerOpenApiRoutes,
   registerHealthRoutes,
   registerSiteRoutes,
   registerProviderRoutes,

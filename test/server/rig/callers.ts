@@ -7,12 +7,15 @@ import {
   STAFF_COOKIE_NAME,
 } from '@stillpond/server/platform/auth/staffSessions';
 import { issueToken } from '@stillpond/server/platform/auth/tokens';
+import type { Clock } from '@stillpond/server/platform/clock';
 
 import type { Factory } from '../../../dev/samples/factory';
 import type { TestServer } from './testServer';
 
+type Backend = Pick<TestServer, 'url' | 'db' | 'factory' | 'stranger'> & { clock: Clock };
+
 /** A client for a new install that has joined with `code`, or else with a new code. */
-export async function joinAsGuest(server: TestServer, code?: { code: string }) {
+export async function joinAsGuest(server: Backend, code?: { code: string }) {
   const installId = randomUUID();
   const body = { code: (code ?? (await server.factory.createCode())).code, installId };
   const { token } = await server.stranger.call(accessRoutes.validateCode, { body });
@@ -21,7 +24,7 @@ export async function joinAsGuest(server: TestServer, code?: { code: string }) {
 
 /** A client for a new member, who is inserted directly instead of registering. */
 export async function signInAsMember(
-  server: TestServer,
+  server: Backend,
   fields?: Parameters<Factory['createMember']>[0],
 ) {
   const member = await server.factory.createMember(fields);
@@ -36,7 +39,7 @@ export async function signInAsMember(
 
 /** A client with a console cookie. The default role is `owner`. */
 export async function signInAsStaff(
-  server: TestServer,
+  server: Backend,
   fields?: Parameters<Factory['createStaff']>[0],
 ) {
   const staff = await server.factory.createStaff(fields);

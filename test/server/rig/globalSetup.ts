@@ -10,8 +10,9 @@ declare module 'vitest' {
   }
 }
 
-/** Migrates one database, which each test file then copies. */
+/** Builds the server for the process tests, and migrates the database that each test file copies. */
 export async function setup(project: TestProject) {
+  await import('../../../server/build');
   const template = await createTemporaryDatabase().catch(exitWithError);
   project.vitest.onClose(template.drop);
   await migrateDatabase(template.url);

@@ -1,5 +1,4 @@
 import { parseConfig } from '@stillpond/server/platform/config';
-import { createDatabase } from '@stillpond/server/platform/database/database';
 import { startServer } from '@stillpond/server/startServer';
 
 import { createSandbox } from '../../../dev/launcher/sandbox';
@@ -7,7 +6,7 @@ import { Factory } from '../../../dev/samples/factory';
 import { TestClient } from './client';
 import { TestClock } from './clock';
 
-const POOL_SIZE = '4';
+export const TEST_SETTINGS = { DATABASE_POOL_SIZE: '4' };
 
 type Settings = Record<string, string>;
 
@@ -16,7 +15,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** The real server in this process, on a database, media directory and SMTP server of its own. */
 export async function startTestServer(overrides: Settings = {}, templateDatabase?: string) {
   const sandbox = await createSandbox(templateDatabase);
-  const settings = { ...sandbox.settings, DATABASE_POOL_SIZE: POOL_SIZE, ...overrides };
+  const settings = { ...sandbox.settings, ...TEST_SETTINGS, ...overrides };
   const clock = new TestClock();
   const logLines: string[] = [];
   const logStream = { write: (line: string) => logLines.push(line) };
@@ -25,7 +24,7 @@ export async function startTestServer(overrides: Settings = {}, templateDatabase
 
   let instance = await startInstance({});
   const { url, config, media, routes } = instance;
-  const db = createDatabase(config.databaseUrl);
+  const { db } = sandbox;
 
   return {
     url,
@@ -55,7 +54,6 @@ export async function startTestServer(overrides: Settings = {}, templateDatabase
     async stop() {
       instance.http.server.closeAllConnections();
       await instance.stop();
-      await db.destroy();
       await sandbox.destroy();
     },
   };
