@@ -5,6 +5,7 @@ import { parseConfig, readEnvironment } from './platform/config';
 import { exitWithError } from './platform/exit';
 import { startServer } from './startServer';
 
+/** A paused player keeps its stream open without limit, so the wait needs one. */
 const DRAIN_TIMEOUT_MS = 25_000;
 
 try {
@@ -15,7 +16,10 @@ try {
 
   await stopSignal;
   server.http.log.info('Finishing the requests in progress');
-  setTimeout(() => server.http.server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
+  setTimeout(() => {
+    server.http.log.warn('Stopped before every request and job had finished');
+    process.exit(0);
+  }, DRAIN_TIMEOUT_MS).unref();
   await server.stop();
 } catch (error) {
   exitWithError(error);

@@ -35,11 +35,13 @@ export async function startServer(
     ...overrides,
   });
   const url = await listenOnPort(server);
-  const worker = await startWorker(server);
+  const worker = startWorker(server);
   return {
     ...server,
     url,
     async stop() {
+      // Otherwise each connection that is busy now would stay open after its response.
+      server.http.server.keepAliveTimeout = 1;
       await server.http.close();
       await worker.stop();
       await server.db.destroy();

@@ -55,4 +55,5 @@ test('SIGTERM finishes a request in progress and then exits cleanly', async () =
 
   expect((await response).status).toBe(200);
   expect(await exitCode).toBe(0);
+  expect(server.output).not.toContain('Stopped before');
 });
