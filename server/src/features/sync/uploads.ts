@@ -17,8 +17,9 @@ type Upload = Synced<PersonalRecord>;
 type Fields = Record<string, unknown>;
 
 /** A session's end, so that the longer of two reports of one session is the later. */
-function getSessionEnd({ startedAt, listenedSec }: Fields): unknown {
-  return new Date(Date.parse(String(startedAt)) + Number(listenedSec) * 1000).toJSON();
+function getSessionEnd({ startedAt, listenedSec }: Fields): string | null {
+  if (typeof startedAt !== 'string' || typeof listenedSec !== 'number') return null;
+  return new Date(Date.parse(startedAt) + listenedSec * 1000).toJSON();
 }
 
 /** Fills in the fields that the app always sends, but that other clients may omit or set to null. */
