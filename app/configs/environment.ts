@@ -1,8 +1,13 @@
-/** The bundler inlines the variable, so the address is fixed when the app is built. */
-export function getApiUrl(): string {
-  const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
-  if (typeof apiUrl !== 'string' || apiUrl === '') {
-    throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
-  }
-  return apiUrl.trim();
+import Constants from 'expo-constants';
+import { z } from 'zod';
+
+const environmentSchema = z.object({
+  apiUrl: z.string(),
+  /** The platforms for which the provider supplied a Firebase file. */
+  firebasePlatforms: z.array(z.string()),
+});
+
+/** The settings that `app.config.ts` fixed when the app was built. */
+export function readEnvironment(): z.infer<typeof environmentSchema> {
+  return environmentSchema.parse(Constants.expoConfig?.extra);
 }

@@ -63,7 +63,11 @@ export function useCourseForm({ isRetake = false, onSaved }: CourseFormOptions =
     values,
     isSaving: formState.isSubmitting,
     errorMessage: formState.errors.root?.message,
-    selectCourse: (courseId) => reset({ ...createValues(courseId), mode: values.mode }),
+    selectCourse(courseId) {
+      if (courseId !== values.courseId) {
+        reset({ ...createValues(courseId), mode: values.mode });
+      }
+    },
     updateValues: (changes) => reset({ ...values, ...changes }),
     save: () => void submitForm(),
   };

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createApp } from '@stillpond/app/App';
-import { getApiUrl } from '@stillpond/app/configs/environment';
 import { createApiClient } from '@stillpond/app/services/apiClient';
 import { createAudioOutput } from '@stillpond/app/services/device/audioOutput';
 import { createAudioPlayer } from '@stillpond/app/services/device/audioPlayer';
@@ -21,7 +20,7 @@ import { tokenVault } from './tokenVault';
 /** Hands the app stand-ins for what a browser lacks, and the real services for the rest. */
 export function createDevApp(): ComponentType {
   // The browser tests share one bundle between servers, and store each server's address here.
-  const baseUrl = localStorage.getItem('apiUrl') ?? getApiUrl();
+  const baseUrl = localStorage.getItem('apiUrl') ?? String(process.env.EXPO_PUBLIC_API_URL);
   const player = createAudioPlayer();
   const App = createApp({
     api: createApiClient({ baseUrl }),

@@ -6,6 +6,7 @@ import type { CourseForm } from '../../hooks/useCourseForm';
 import { useContentStore } from '../../stores/contentStore';
 import { RadioGroup } from '../common/rows/RadioGroup';
 import { SectionHeading } from '../common/text/SectionHeading';
+import { CourseOptions } from './CourseOptions';
 import { StartDateFields } from './StartDateFields';
 import { WeekField } from './WeekField';
 
@@ -17,11 +18,6 @@ export function CourseFields({ form }: { form: CourseForm }): ReactElement {
   const { values, selectCourse, updateValues } = form;
   const course = courses.find(({ id }) => id === values.courseId);
 
-  const courseOptions = courses.map(({ id, name, weeks, description }) => ({
-    value: id,
-    label: name,
-    description: [t('picker.weekCount', { count: weeks }), description].filter(Boolean).join(' · '),
-  }));
   const modeOptions = MODES.map((mode) => ({
     value: mode,
     label: t(`picker.${mode}`),
@@ -30,15 +26,7 @@ export function CourseFields({ form }: { form: CourseForm }): ReactElement {
 
   return (
     <>
-      <View>
-        <SectionHeading title={t('picker.course')} />
-        <RadioGroup
-          label={t('picker.course')}
-          options={courseOptions}
-          value={values.courseId}
-          onChange={selectCourse}
-        />
-      </View>
+      <CourseOptions courses={courses} value={values.courseId} onChange={selectCourse} />
       <View>
         <SectionHeading title={t('picker.pace')} />
         <RadioGroup

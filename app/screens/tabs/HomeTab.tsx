@@ -6,10 +6,11 @@ import { PageScroll } from '../../components/common/layout/PageScroll';
 import { ScenePage } from '../../components/common/layout/ScenePage';
 import { TabPage } from '../../components/common/layout/TabPage';
 import { LoadGate } from '../../components/common/states/LoadGate';
-import { CoursePhaseNote } from '../../components/tabs/home/CoursePhaseNote';
+import { CourseEndCard } from '../../components/tabs/home/CourseEndCard';
 import { CourseScene } from '../../components/tabs/home/CourseScene';
 import { GroupNotices } from '../../components/tabs/home/GroupNotices';
 import { HomeHighlights } from '../../components/tabs/home/HomeHighlights';
+import { NextWeekBanner } from '../../components/tabs/home/NextWeekBanner';
 import { NoCourseState } from '../../components/tabs/home/NoCourseState';
 import { TodayChecklist } from '../../components/tabs/home/TodayChecklist';
 import { TodayHeading } from '../../components/tabs/home/TodayHeading';
@@ -45,11 +46,12 @@ export function HomeTab({ navigation }: HomeTabProps): ReactElement {
       refreshing={isRefreshing}
       onRefresh={refresh}
     >
-      <CoursePhaseNote current={current} />
+      <NextWeekBanner current={current} />
       <TodayHeading current={current} />
       <LoadGate status={status} retrying={isRefreshing} onRetry={refresh}>
         <TodayPractices current={current} />
         <GroupNotices />
+        {current.position.phase === 'after' && <CourseEndCard course={current.course} />}
         <TodayChecklist current={current} />
         <HomeHighlights current={current} />
       </LoadGate>

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openURL } from 'expo-linking';
 
-import { getApiUrl } from '../../configs/environment';
+import { readEnvironment } from '../../configs/environment';
 import type { AppServices } from '../../types/services';
 import { createApiClient } from '../apiClient';
 import { createAudioOutput } from './audioOutput';
@@ -19,7 +19,7 @@ import { tokenVault } from './tokenVault';
 export function createPhoneServices(): AppServices {
   return {
     crashReporter: createCrashReporter(),
-    api: createApiClient({ baseUrl: getApiUrl() }),
+    api: createApiClient({ baseUrl: readEnvironment().apiUrl }),
     audioOutput: createAudioOutput(createAudioPlayer()),
     calendar,
     clock,

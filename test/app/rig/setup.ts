@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { failOnConsoleErrors } from './consoleErrors';
 import { resetStores } from './stores';
 import { connectSystemEvents } from './systemEvents';
 
@@ -14,6 +15,10 @@ jest.mock('zustand', () => {
 });
 
 // Libraries with native code, each replaced by the mock that it ships or by Node's equivalent.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -30,6 +35,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 375, height: 812 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 375, height: 60 }),
 }));
+
+failOnConsoleErrors();
 
 beforeEach(() => {
   resetStores();

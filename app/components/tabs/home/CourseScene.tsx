@@ -47,8 +47,14 @@ export function CourseScene({ current, onPressWeek }: CourseSceneProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  // Lies over the title, which is drawn up into the button's minimum height.
-  courseLine: { zIndex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // Overlaps the title, to keep its minimum height, and may run on above the sun.
+  courseLine: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginRight: -spacing.xxl,
+  },
   courseLineText: { flexShrink: 1 },
   theme: { marginTop: -spacing.sm },
 });

@@ -1,21 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Course } from '@stillpond/contract/records/course';
-import { listWeekStartDates } from '@stillpond/contract/rules/courseWeek';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../constants/spacing';
 import { useMoveToWeek } from '../../../hooks/useMoveToWeek';
-import type { CurrentCourse } from '../../../utils/currentCourse';
-import { formatDate } from '../../../utils/dateFormat';
-import { Banner } from '../../common/banner/Banner';
 import { Button } from '../../common/buttons/Button';
 import { ButtonRow } from '../../common/buttons/ButtonRow';
 import { Card } from '../../common/card/Card';
 import { Text } from '../../common/text/Text';
 
-function CourseEndCard({ course }: { course: Course }): ReactElement {
+/** Offers to carry on at one's own pace, or to start a new run. */
+export function CourseEndCard({ course }: { course: Course }): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const moveToWeek = useMoveToWeek(course.id);
@@ -37,22 +34,6 @@ function CourseEndCard({ course }: { course: Course }): ReactElement {
       </ButtonRow>
     </Card>
   );
-}
-
-/** Says where the course stands on a day that is not in one of its weeks. */
-export function CoursePhaseNote({ current }: { current: CurrentCourse }): ReactElement | null {
-  const { t } = useTranslation('home');
-  const { course, schedule, position } = current;
-
-  if (!schedule || position.phase === 'during') {
-    return null;
-  }
-  if (position.phase === 'after') {
-    return <CourseEndCard course={course} />;
-  }
-  const week = position.phase === 'before' ? 1 : position.week + 1;
-  const date = formatDate(listWeekStartDates(schedule)[week - 1] ?? schedule.startDate, 'long');
-  return <Banner icon="calendar" message={t(position.phase, { week, date })} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,1 @@
+module.exports = require('@stillpond/app/react-native.config');
