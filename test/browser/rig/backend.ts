@@ -1,0 +1,34 @@
+import { importPack } from '@stillpond/server/features/packs/importPack';
+import { STARTER_PACK_DIRECTORY } from '@stillpond/server/paths';
+
+import { startTestServer } from '../../server/rig/testServer';
+import { getAppUrl } from './phone';
+
+export function startEmptyBackend() {
+  return startTestServer({ CORS_ORIGINS: new URL(getAppUrl()).origin });
+}
+
+/** The real server with the starter library. `course` is the library's first course. */
+export async function startBackend() {
+  const server = await startEmptyBackend();
+  try {
+    await importPack(server, process.env.PACK_DIRECTORY ?? STARTER_PACK_DIRECTORY);
+  } catch (error) {
+    await server.stop();
+    throw error;
+  }
+  const courses = await server.db.selectFrom('courses').selectAll().orderBy('order').execute();
+  const course = courses[0]!;
+
+  return {
+    ...server,
+    courses,
+    course,
+    /** Returns the text of a new code, which by default unlocks `course` alone. */
+    async createCode(fields: Parameters<typeof server.factory.createCode>[0] = {}) {
+      return (await server.factory.createCode({ courseIds: [course.id], ...fields })).code;
+    },
+  };
+}
+
+export type Backend = Awaited<ReturnType<typeof startBackend>>;
