@@ -52,7 +52,8 @@ export const more = {
       ownPace: '{{course}} · own pace, week {{week, number}}',
       changeCode: 'Change code',
       downloads: 'Downloads',
-      downloadsDescription: 'See the space used, and free it',
+      spaceUsed: '{{size}} on this phone',
+      noDownloads: 'Nothing downloaded yet',
     },
     appearance: {
       title: 'Appearance',

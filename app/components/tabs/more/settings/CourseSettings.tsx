@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentCourse } from '../../../../hooks/useCurrentCourse';
+import { selectUsedBytes, useDownloadsStore } from '../../../../stores/downloads/downloadsStore';
 import { useSessionStore } from '../../../../stores/sessionStore';
 import type { CurrentCourse } from '../../../../utils/currentCourse';
 import { formatDate } from '../../../../utils/dateFormat';
+import { formatFileSize } from '../../../../utils/fileSizeFormat';
 import { ListRow } from '../../../common/rows/ListRow';
 import { RowGroup } from '../../../common/rows/RowGroup';
 
@@ -14,6 +16,7 @@ export function CourseSettings(): ReactElement {
   const navigation = useNavigation();
   const current = useCurrentCourse();
   const code = useSessionStore((state) => state.code);
+  const usedBytes = useDownloadsStore(selectUsedBytes);
 
   function describeCourse({ course, schedule, position }: CurrentCourse): string {
     return schedule
@@ -38,7 +41,9 @@ export function CourseSettings(): ReactElement {
       <ListRow
         icon="arrow-down-circle"
         label={t('downloads')}
-        description={t('downloadsDescription')}
+        description={
+          usedBytes > 0 ? t('spaceUsed', { size: formatFileSize(usedBytes) }) : t('noDownloads')
+        }
         onPress={() => navigation.navigate('Downloads')}
       />
     </RowGroup>
