@@ -72,7 +72,8 @@ export const more = {
     account: {
       title: 'Account',
       manage: 'Your account',
-      manageDescription: '{{displayName}} · sign out or delete account',
+      signOut: 'Sign out',
+      delete: 'Delete account',
       register: 'Register',
       registerDescription: 'Back up your journal and join the community',
       signIn: 'Sign in',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSignOut } from '../../../../hooks/useSignOut';
 import { useSessionStore } from '../../../../stores/sessionStore';
 import { ListRow } from '../../../common/rows/ListRow';
 import { RowGroup } from '../../../common/rows/RowGroup';
@@ -10,6 +11,8 @@ export function AccountSettings(): ReactElement {
   const { t } = useTranslation('more', { keyPrefix: 'settings.account' });
   const navigation = useNavigation();
   const member = useSessionStore((state) => state.member);
+  const isSignInExpired = useSessionStore((state) => state.isSignInExpired);
+  const signOut = useSignOut();
 
   if (member) {
     return (
@@ -17,9 +20,18 @@ export function AccountSettings(): ReactElement {
         <ListRow
           icon="person"
           label={t('manage')}
-          description={t('manageDescription', { displayName: member.displayName })}
+          description={member.displayName}
           onPress={() => navigation.navigate('Account')}
         />
+        <ListRow icon="log-out" label={t('signOut')} trailingIcon={null} onPress={signOut.run} />
+        {!isSignInExpired && (
+          <ListRow
+            destructive
+            icon="trash"
+            label={t('delete')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
       </RowGroup>
     );
   }
