@@ -1,7 +1,8 @@
-import type { StaffIdentity } from '@stillpond/contract/routes/admin/session';
-import { useGetIdentity } from 'react-admin';
+import { sessionRoutes, type StaffIdentity } from '@stillpond/contract/routes/admin/session';
 
-/** The signed-in staff account, or undefined while it loads. */
+import { useRouteQuery } from '../../api/routeHooks';
+
+/** The signed-in staff account, or undefined while it loads. It follows a change of name or role. */
 export function useStaffIdentity(): StaffIdentity | undefined {
-  return useGetIdentity().identity as StaffIdentity | undefined;
+  return useRouteQuery(sessionRoutes.getIdentity, {}).data;
 }
