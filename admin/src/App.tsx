@@ -9,6 +9,7 @@ import { LoginPage } from './features/auth/LoginPage';
 import { authRoutes } from './features/auth/routes';
 import { communityRoutes } from './features/community/routes';
 import { libraryRoutes } from './features/library/routes';
+import { manageRoutes } from './features/manage/routes';
 import { OverviewPage } from './features/overview/OverviewPage';
 import { teachingRoutes } from './features/teaching/routes';
 import { i18nProvider } from './i18nProvider';
@@ -41,6 +42,7 @@ export function App(): ReactElement {
       {teachingRoutes}
       {communityRoutes}
       {libraryRoutes}
+      {manageRoutes}
     </Admin>
   );
 }
