@@ -13,9 +13,9 @@ interface SidebarLinkProps {
 }
 
 export function SidebarLink({ item, waitingCount, onClick }: SidebarLinkProps): ReactElement {
-  const { label, path, relatedPath, Icon } = item;
+  const { label, path, relatedPaths = [], Icon } = item;
   const [, firstSegment = ''] = useLocation().pathname.split('/');
-  const isCurrent = [path, relatedPath].includes(`/${firstSegment}`);
+  const isCurrent = [path, ...relatedPaths].includes(`/${firstSegment}`);
   return (
     <li>
       <ListItemButton

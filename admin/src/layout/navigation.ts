@@ -20,8 +20,8 @@ import type { WaitingCounts } from '../features/community/useWaitingCounts';
 export interface NavigationItem {
   label: string;
   path: string;
-  /** Another top-level path whose pages belong to this item. */
-  relatedPath?: string;
+  /** Other top-level paths whose pages belong to this item. */
+  relatedPaths?: string[];
   Icon: SvgIconComponent;
   countName?: keyof WaitingCounts;
   isOwnerOnly?: boolean;
@@ -32,7 +32,12 @@ export const NAVIGATION_SECTIONS: { title: string; items: NavigationItem[] }[] =
     title: 'Teach',
     items: [
       { label: 'Overview', path: '/', Icon: HomeRounded },
-      { label: 'Groups and codes', path: '/groups', relatedPath: '/codes', Icon: PeopleRounded },
+      {
+        label: 'Groups and codes',
+        path: '/groups',
+        relatedPaths: ['/codes', '/notices'],
+        Icon: PeopleRounded,
+      },
       { label: 'Inbox', path: '/inbox', Icon: EmailRounded, countName: 'inbox' },
       { label: 'Reports', path: '/reports', Icon: FlagRounded, countName: 'reports' },
       { label: 'Community', path: '/threads', Icon: ForumRounded },
