@@ -5,6 +5,9 @@ import { LIMITS } from './limits';
 /** PostgreSQL stores neither NUL nor an unpaired surrogate. */
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 const SUPPORTED_YEAR = /^(19|2\d)\d\d-/;
+/** PostgreSQL refuses long fractions of a second, and offsets that no time zone has. */
+const STORABLE_TIME = /:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):\d\d)$/;
+const INSTANT_MESSAGE = 'Please choose a date and time.';
 const REQUIRED_MESSAGE = 'Please fill this in.';
 
 function limitText(schema: z.ZodString, maxLength: number): z.ZodString {
@@ -35,8 +38,9 @@ export const daySchema = z.iso
 /** An ISO 8601 instant. Requests may carry any offset; responses are in UTC. */
 export type Instant = string;
 export const instantSchema = z.iso
-  .datetime({ offset: true, error: 'Please choose a date and time.' })
-  .regex(SUPPORTED_YEAR, 'Please check the year.');
+  .datetime({ offset: true, error: INSTANT_MESSAGE, abort: true })
+  .regex(STORABLE_TIME, INSTANT_MESSAGE)
+  .refine((instant) => SUPPORTED_YEAR.test(new Date(instant).toJSON()), 'Please check the year.');
 
 /** A wall-clock time, as `HH:mm`. */
 export type TimeOfDay = string;

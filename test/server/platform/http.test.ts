@@ -28,6 +28,7 @@ describe('errors', () => {
     ['an unknown console route', () => stranger.fetch('/admin/api/nothing'), 'not_found'],
     ['a malformed path', () => stranger.fetch('/media/%E0%A4%A'), 'invalid_request'],
     ['malformed JSON', () => postText('{"code":'), 'invalid_request'],
+    ['a huge list', () => postText(`[${'0,'.repeat(200_000)}0]`), 'payload_too_large'],
     ['an empty body', () => postText(''), 'invalid_request'],
     ['a body that is not JSON', () => postText('code', 'text/plain'), 'unsupported_media'],
     [

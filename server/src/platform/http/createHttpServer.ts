@@ -8,6 +8,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { Config } from '../config';
 import { createLoggerOptions, type LogStream } from '../logging';
 import { createNotFoundError, handleError } from './errorHandler';
+import { acceptJsonBodies } from './jsonBody';
 import { assertAccessDeclared } from './registerRoute';
 import { buildSecurityHeaders } from './securityHeaders';
 
@@ -33,7 +34,7 @@ export async function createHttpServer(
   http.setNotFoundHandler((request, reply) => handleError(createNotFoundError(), request, reply));
   http.addHook('onRoute', assertAccessDeclared);
   addSecurityHeaders(http, config);
-  acceptEmptyJsonBodies(http);
+  acceptJsonBodies(http);
 
   await http.register(cookie);
   await http.register(staticFiles, { serve: false, cacheControl: false });
@@ -47,20 +48,6 @@ function addSecurityHeaders(http: FastifyInstance, config: Config): void {
     reply.headers(headers);
     done();
   });
-}
-
-/** Many clients send `Content-Type: application/json` on a DELETE that has no body. */
-function acceptEmptyJsonBodies(http: FastifyInstance): void {
-  const parseJson = http.getDefaultJsonParser('error', 'error');
-  http.removeAllContentTypeParsers();
-  http.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, text, done) => {
-      if (text === '') done(null);
-      else void parseJson(request, text, done);
-    },
-  );
 }
 
 async function allowOrigins(http: FastifyInstance, origins: string[]): Promise<void> {
