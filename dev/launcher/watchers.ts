@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import { PROJECT_DIRECTORY } from '@stillpond/server/paths';
@@ -67,7 +68,7 @@ export class Watchers {
 
 /** The package's script itself, because a shell wrapper would not pass signals on. */
 function resolveExecutable(packageName: string): string {
-  const manifestPath = require.resolve(`${packageName}/package.json`);
+  const manifestPath = createRequire(import.meta.url).resolve(`${packageName}/package.json`);
   const { bin } = JSON.parse(readFileSync(manifestPath, 'utf8')) as {
     bin: string | Record<string, string>;
   };
