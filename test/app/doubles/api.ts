@@ -27,7 +27,7 @@ function serializeQuery(query: object = {}) {
   return Object.fromEntries(entries.map(([name, value]) => [name, String(value)]));
 }
 
-function createAdapter(server: FakeServer, network: { isOnline: boolean }): AxiosAdapter {
+export function createFakeAdapter(server: FakeServer, network = { isOnline: true }): AxiosAdapter {
   return async (config) => {
     const request = {
       method: config.method!.toUpperCase(),
@@ -65,7 +65,7 @@ export function createFakeApi(server: FakeServer, network = { isOnline: true }) 
   const api: ApiClient = {
     ...createApiClient({
       baseUrl: 'https://stillpond.test',
-      adapter: createAdapter(server, network),
+      adapter: createFakeAdapter(server, network),
     }),
     openSocket(path, listeners) {
       const socket = new FakeSocket(path, listeners);

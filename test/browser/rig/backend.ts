@@ -12,7 +12,7 @@ export function startEmptyBackend() {
 export async function startBackend() {
   const server = await startEmptyBackend();
   try {
-    await importPack(server, process.env.PACK_DIRECTORY ?? STARTER_PACK_DIRECTORY);
+    await importPack(server, STARTER_PACK_DIRECTORY);
   } catch (error) {
     await server.stop();
     throw error;
