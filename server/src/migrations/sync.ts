@@ -32,9 +32,32 @@ export async function createSyncTables(db: Kysely<unknown>): Promise<void> {
   `.execute(db);
   await createWriteRecords(db);
   await createReadChanges(db);
+  await createExchangeRecords(db);
 }
 
-// Both steps of a sync are PL/pgSQL functions, so that they are planned once per connection.
+/** In PL/pgSQL, a sync takes one round trip, and its queries are planned once per connection. */
+async function createExchangeRecords(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    create procedure exchange_records(
+      owner_id uuid, collection_name text, uploads jsonb, cursor_id uuid,
+      max_records integer, max_bytes integer, inout page json default null
+    ) language plpgsql as $$
+    declare
+      uploaded_ids text[] := array(select jsonb_array_elements(uploads) ->> 'id');
+    begin
+      if cardinality(uploaded_ids) > 0 then
+        -- Releases the member's lock without waiting for the disk. No page shows these records
+        -- before they are durable: the commit of its new cursor flushes all that precedes it.
+        set local synchronous_commit = off;
+        perform write_records(owner_id, collection_name, uploads);
+        commit;
+      end if;
+      page := read_changes(
+        owner_id, collection_name, cursor_id, uploaded_ids, max_records, max_bytes
+      );
+    end $$;
+  `.execute(db);
+}
 
 async function createWriteRecords(db: Kysely<unknown>): Promise<void> {
   await sql`

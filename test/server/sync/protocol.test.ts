@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { loadDataKey } from '@stillpond/server/features/sync/dataKey';
-import { syncRecords } from '@stillpond/server/features/sync/syncRecords';
+import { encryptRecord } from '@stillpond/server/features/sync/recordCipher';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -103,9 +103,12 @@ describe('cursors', () => {
   test('cannot pass a write that commits late', async () => {
     const [slowNote, fastNote] = [createNote(), createNote()];
     const dataKey = await loadDataKey(db, config.secretKey);
+    const owner = { memberId: member.id, collection: 'notes' } as const;
+    const uploads = JSON.stringify([
+      encryptRecord(dataKey, owner, { ...slowNote, versionVector: {} } as never),
+    ]);
     const transaction = await db.startTransaction().execute();
-    const context = { db: transaction, clock, dataKey, log: console as never };
-    await syncRecords(context, { memberId: member.id, collection: 'notes' }, { items: [slowNote] });
+    await sql`select write_records(${member.id}, 'notes', ${uploads})`.execute(transaction);
 
     const page = putRecords(member, [fastNote]);
     const listWaiters = sql`

@@ -18,32 +18,26 @@ interface ChangePage {
   isCursorKnown: boolean;
 }
 
-/** Stores each upload that supersedes the stored record, and ignores the others. */
-export async function writeRecords(
+/**
+ * Stores each upload that supersedes the stored record, then reads a page of changes: from the
+ * start if `cursor` is null or unknown. It commits, so `db` must not be a transaction.
+ */
+export async function exchangeRecords(
   db: Database,
   { memberId, collection }: MemberCollection,
   uploads: EncryptedUpload[],
-): Promise<void> {
-  if (uploads.length === 0) return;
-  const parameters = [memberId, collection, JSON.stringify(uploads)];
-  await db.executeQuery(CompiledQuery.raw('select write_records($1, $2, $3)', parameters));
-}
-
-/** Reads from the start if `cursor` is null or unknown. */
-export async function readChanges(
-  db: Database,
-  { memberId, collection }: MemberCollection,
   cursor: string | null,
-  uploadedIds: string[],
 ): Promise<ChangePage> {
-  const limits = [LIMITS.syncBatchItems, MAX_PAGE_BYTES];
-  const parameters = [memberId, collection, cursor, uploadedIds, ...limits];
-  const query = CompiledQuery.raw(
-    'select read_changes($1, $2, $3, $4, $5, $6) as page',
-    parameters,
-  );
+  const query = CompiledQuery.raw('call exchange_records($1, $2, $3, $4, $5, $6)', [
+    memberId,
+    collection,
+    JSON.stringify(uploads),
+    cursor,
+    LIMITS.syncBatchItems,
+    MAX_PAGE_BYTES,
+  ]);
   const [row] = (await db.executeQuery<{ page: ChangePage }>(query)).rows;
-  if (!row) throw new Error('read_changes returned no row');
+  if (!row) throw new Error('exchange_records returned no row');
   return row.page;
 }
 

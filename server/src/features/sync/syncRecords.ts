@@ -4,7 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 
 import { ApiError } from '../../platform/errors';
 import type { Server } from '../../platform/server';
-import { readChanges, writeRecords } from './queries';
+import { exchangeRecords } from './queries';
 import {
   decryptRecord,
   type EncryptedRecord,
@@ -46,11 +46,8 @@ export async function syncRecords(
 
   const { uploads, rejected } = parseUploads(owner.collection, request.items, clock.now());
   const encryptedUploads = uploads.map((upload) => encryptRecord(dataKey, owner, upload));
-  await writeRecords(db, owner, encryptedUploads);
-
   const cursor = idSchema.safeParse(request.cursor).data ?? null;
-  const uploadedIds = uploads.map((upload) => upload.id);
-  const page = await readChanges(db, owner, cursor, uploadedIds);
+  const page = await exchangeRecords(db, owner, encryptedUploads, cursor);
   return {
     items: decryptRecords(context, owner, page.records),
     cursor: page.cursor,
