@@ -3,9 +3,10 @@ import type { TextStyle } from 'react-native';
 export const TITLE_FONT_FAMILY = 'PatrickHand_400Regular';
 
 export const typography = {
-  display: { fontFamily: TITLE_FONT_FAMILY, fontSize: 36, lineHeight: 44 },
-  title: { fontFamily: TITLE_FONT_FAMILY, fontSize: 28, lineHeight: 34 },
-  heading: { fontFamily: TITLE_FONT_FAMILY, fontSize: 24, lineHeight: 30 },
+  // The title font's descenders are clipped at a smaller line height.
+  display: { fontFamily: TITLE_FONT_FAMILY, fontSize: 36, lineHeight: 48 },
+  title: { fontFamily: TITLE_FONT_FAMILY, fontSize: 28, lineHeight: 37 },
+  heading: { fontFamily: TITLE_FONT_FAMILY, fontSize: 24, lineHeight: 32 },
   reader: { fontSize: 17, lineHeight: 27 },
   body: { fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: '700' },

@@ -5,7 +5,7 @@ import { groupIntoSections, type Section } from './sections';
 
 type KnownCategory = (typeof RESOURCE_CATEGORIES)[number];
 
-export function findKnownCategory({ category }: Resource): KnownCategory | undefined {
+function findKnownCategory({ category }: Resource): KnownCategory | undefined {
   return RESOURCE_CATEGORIES.find((known) => known === category.toLowerCase());
 }
 

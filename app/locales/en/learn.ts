@@ -19,7 +19,7 @@ export const learn = {
     later: 'Later weeks',
     all: 'Weekly posts',
     checklistTitle: 'To try today',
-    checklistHint: 'Tick what you like. The list starts afresh each day.',
+    checklistHint: 'The list starts afresh each day.',
     emptyTitle: 'No posts yet',
     emptyMessage: 'When your teacher writes one, you will find it here.',
   },

@@ -9,7 +9,7 @@ export const more = {
     eventsDescription: 'Classes and practice days',
     resourcesDescription: 'Websites, groups and apps',
     helpDescription: 'Someone to talk to, day or night',
-    settingsDescription: 'Reminders, downloads and account',
+    settingsDescription: 'Reminders, course and account',
   },
   calendar: {
     add: 'Add to device calendar',
@@ -34,7 +34,7 @@ export const more = {
   resources: {
     title: 'Resources',
     categories: {
-      social: 'Our group online',
+      social: 'On social networks',
       community: 'Communities',
       website: 'Websites',
       app: 'Apps',

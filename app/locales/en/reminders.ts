@@ -19,6 +19,7 @@ export const reminders = {
   permission: {
     hint: 'Notifications are off for Stillpond. To have reminders, allow them in your phone’s settings.',
     openSettings: 'Open settings',
+    openFailed: 'Please open your phone’s settings yourself, and look for Notifications.',
   },
   calendar: {
     description: 'Add a repeating entry to your calendar',

@@ -10,8 +10,8 @@ test('resources are grouped by category whatever its case, with the social group
 
   await openMoreScreen(await renderApp({ server }), 'Resources');
 
-  expect(listTexts(/group|books|website|explore/i)).toEqual([
-    'Our group online',
+  expect(listTexts(/social|books|website|explore/i)).toEqual([
+    'On social networks',
     'Websites',
     'Books',
     'More to explore',

@@ -9,14 +9,20 @@ import { Text } from './Text';
 interface IconLabelProps {
   icon: IconName;
   label: string;
+  color?: ColorRole;
   iconColor?: ColorRole;
 }
 
-export function IconLabel({ icon, label, iconColor = 'textMuted' }: IconLabelProps): ReactElement {
+export function IconLabel({
+  icon,
+  label,
+  color = 'textMuted',
+  iconColor = color,
+}: IconLabelProps): ReactElement {
   return (
     <View style={styles.row}>
       <Icon name={icon} size={15} color={iconColor} />
-      <Text variant="small" color="textMuted" style={styles.label}>
+      <Text variant="small" color={color} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -17,7 +17,7 @@ export function WisdomContent({ item, compact = false }: WisdomContentProps): Re
   return (
     <>
       {item.imageKey ? (
-        <WisdomPhoto imageKey={item.imageKey} aspectRatio={compact ? 2 : 3 / 2} />
+        <WisdomPhoto imageKey={item.imageKey} aspectRatio={compact ? 16 / 9 : 4 / 3} />
       ) : null}
       {item.text ? (
         <Text

@@ -1,28 +1,18 @@
 import type { Resource } from '@stillpond/contract/records/content';
 import type { ReactElement } from 'react';
 
+import { openLink } from '../../../services/linkService';
 import { getHostName } from '../../../utils/links';
-import { findKnownCategory } from '../../../utils/resources';
-import { LinkRow } from '../../common/rows/LinkRow';
-import { RowGroup } from '../../common/rows/RowGroup';
-
-const CATEGORY_ICONS = {
-  social: 'chatbubbles',
-  community: 'people',
-  website: 'globe',
-  app: 'phone-portrait',
-  other: 'link',
-} as const;
+import { Card } from '../../common/card/Card';
+import { IconLabel } from '../../common/text/IconLabel';
+import { Text } from '../../common/text/Text';
 
 export function ResourceCard({ resource }: { resource: Resource }): ReactElement {
   return (
-    <RowGroup>
-      <LinkRow
-        icon={CATEGORY_ICONS[findKnownCategory(resource) ?? 'other']}
-        label={resource.title}
-        description={[resource.note, getHostName(resource.url)].filter(Boolean).join('\n')}
-        url={resource.url}
-      />
-    </RowGroup>
+    <Card onPress={() => openLink(resource.url)}>
+      <Text variant="bodyStrong">{resource.title}</Text>
+      {resource.note ? <Text color="textMuted">{resource.note}</Text> : null}
+      <IconLabel icon="open-outline" label={getHostName(resource.url)} color="accentText" />
+    </Card>
   );
 }

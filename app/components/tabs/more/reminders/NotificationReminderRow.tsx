@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../../constants/spacing';
 import { useReminder } from '../../../../hooks/useReminder';
-import { runWithFailureToast } from '../../../../services/failureToast';
 import type { ReminderId } from '../../../../types/reminders';
+import { showErrorToast } from '../../../../utils/toast';
 import { Banner } from '../../../common/banner/Banner';
 import type { IconName } from '../../../common/icon/Icon';
 import { SwitchRow } from '../../../common/rows/SwitchRow';
@@ -26,6 +26,10 @@ export function NotificationReminderRow({
   const { isEnabled, time, isPermissionDenied, setEnabled, setTime } = useReminder(id);
   const label = t(`labels.${id}`);
 
+  function openPhoneSettings(): void {
+    openSettings().catch(() => showErrorToast(t('permission.openFailed')));
+  }
+
   return (
     <View style={(isEnabled || isPermissionDenied) && styles.expanded}>
       <SwitchRow label={label} checked={isEnabled} onChange={setEnabled} {...rowProps} />
@@ -38,7 +42,7 @@ export function NotificationReminderRow({
           message={t('permission.hint')}
           action={{
             label: t('permission.openSettings'),
-            onPress: () => runWithFailureToast(openSettings(), 'openSettings'),
+            onPress: openPhoneSettings,
           }}
         />
       )}
