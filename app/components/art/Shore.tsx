@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import type { ScenePalette } from '../../constants/artColors';
 import { Drawing } from './Drawing';
+import { Stroke } from './shapes/Stroke';
 
 /** The sun or moon, the hills and the trees. Its bottom edge is the waterline. */
 export function Shore({ palette }: { palette: ScenePalette }): ReactElement {
   return (
     <Drawing viewBox="0 58 375 114" style={styles.shore}>
       <Circle cx={308} cy={110} r={38} fill={palette.sun} />
-      <G fill={palette.cloud}>
-        <Rect x={246} y={110} width={58} height={15} rx={7.5} />
-        <Rect x={318} y={60} width={80} height={16} rx={8} />
-      </G>
+      <Stroke d="M254 118h42M326 68h64" color={palette.cloud} width={15} />
       <Path d="M-4 152Q70 114 160 148T379 126V176H-4Z" fill={palette.farHill} />
       <Path d="M-4 166Q110 146 210 166T379 150V176H-4Z" fill={palette.nearHill} />
       <G fill={palette.tree}>

@@ -1,7 +1,4 @@
-import {
-  BottomTabBarHeightCallbackContext,
-  type BottomTabBarProps,
-} from '@react-navigation/bottom-tabs';
+import { type BottomTabBarProps, TabBarLayoutCallbackContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,7 +24,7 @@ export function TabBar({
 }: TabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const reportLayout = useContext(TabBarLayoutCallbackContext);
 
   // A tab's stack listens for `tabPress`, and returns to its first screen on a second press.
   function pressTab(route: { key: string; name: string }, isSelected: boolean): void {
@@ -39,7 +36,7 @@ export function TabBar({
 
   return (
     <View
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => reportLayout?.(nativeEvent.layout)}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       {accessory}

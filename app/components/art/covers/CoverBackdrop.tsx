@@ -4,7 +4,7 @@ import { Rect } from 'react-native-svg';
 import type { ScenePalette } from '../../../constants/artColors';
 
 interface CoverBackdropProps {
-  palette: ScenePalette;
+  palette: Pick<ScenePalette, 'sky' | 'water'>;
   /** The y coordinate at which the sky ends, from 0 to 80. */
   waterline: number;
 }
@@ -12,8 +12,8 @@ interface CoverBackdropProps {
 export function CoverBackdrop({ palette, waterline }: CoverBackdropProps): ReactElement {
   return (
     <>
-      <Rect width={80} height={80} fill={palette.sky} />
-      <Rect y={waterline} width={80} height={80 - waterline} fill={palette.water} />
+      <Rect width={80} height={80} fill={palette.water} />
+      <Rect width={80} height={waterline} fill={palette.sky} />
     </>
   );
 }

@@ -67,13 +67,13 @@ export function EatingCover(): ReactElement {
   return (
     <>
       <Rect width={80} height={80} fill={day.sky} />
-      <Rect y={58} width={80} height={22} fill={artColors.peelShine} />
+      <Path d="M0 58H80V80H0Z" fill={artColors.peelShine} />
       <Stroke
         d="M29 30q-4-4 0-8t0-8M40 28q-4-5 0-9t0-9M51 30q-4-4 0-8t0-8"
         color={artColors.passedStoneShade}
         width={2.5}
       />
-      <Rect x={31} y={62} width={18} height={6} rx={3} fill={artColors.leaf} />
+      <Stroke d="M34 65h12" color={artColors.leaf} width={6} />
       <Path d="M15 41H65C65 57 54 65 40 65S15 57 15 41Z" fill={artColors.leafLight} />
       <Ellipse cx={40} cy={41} rx={25} ry={6} fill={artColors.leaf} />
       <Ellipse cx={40} cy={42} rx={20} ry={3.8} fill={artColors.peel} />

@@ -39,7 +39,7 @@ export function AwarenessCover(): ReactElement {
       <Path d="M38 56L58 34Q60 32 62 34L82 56Z" fill={day.nearHill} />
       <Path d="M0 56L29 19Q32 16 35 19L64 56Z" fill={day.tree} />
       <Path d="M22 28L29 19Q32 16 35 19L42 28 37 32 32 27 27 32Z" fill={day.cloud} />
-      <Rect x={-6} y={36} width={28} height={7} rx={3.5} fill={day.cloud} />
+      <Stroke d="M0 40h18" color={day.cloud} width={7} />
       <Stroke d="M14 63h36M24 71h18M58 68h12" color={day.ripple} width={2.5} />
     </>
   );
@@ -69,8 +69,7 @@ export function BreathingSpaceCover(): ReactElement {
 export function DifficultyCover(): ReactElement {
   return (
     <>
-      <Rect width={80} height={80} fill={dusk.nearHill} />
-      <Rect y={58} width={80} height={22} fill={dusk.tree} />
+      <CoverBackdrop palette={{ sky: dusk.nearHill, water: dusk.tree }} waterline={58} />
       <Circle cx={55} cy={21} r={12} fill={day.sun} />
       <Path d="M21 39a8 8 0 0 1 0 -16 13 13 0 0 1 25 -1 8.5 8.5 0 1 1 5 17Z" fill={dusk.cloud} />
       <Stroke d="M26 45l-2 6M38 46l-3 9M50 45l-2 6" color={dusk.cloud} width={2.5} />

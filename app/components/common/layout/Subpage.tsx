@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -20,7 +20,7 @@ export function Subpage({ footer, children, ...headerProps }: SubpageProps): Rea
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const tabBarHeight = useContext(TabBarLayoutContext)?.height ?? 0;
 
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
