@@ -6,7 +6,7 @@ import type { z } from 'zod';
 import { hasErrorCode } from '../../api/ApiError';
 import { ConflictDialog } from './conflict/ConflictDialog';
 import type { ConflictFields } from './conflict/conflictFields';
-import { type MergeResult, mergeEdits, pickChanges } from './conflict/mergeEdits';
+import { mergeEdits, pickChanges, type Versions } from './conflict/mergeEdits';
 import { PageForm } from './PageForm';
 
 interface Versioned {
@@ -41,7 +41,7 @@ export function EditForm<Item extends Versioned>({
   ...formProps
 }: EditFormProps<Item>): ReactElement {
   const [original, setOriginal] = useState(record);
-  const [conflict, setConflict] = useState<MergeResult<Item> & { remote: Item }>();
+  const [conflict, setConflict] = useState<Versions<Item>>();
 
   async function saveEdits(base: Item, local: Item): Promise<void> {
     try {
@@ -53,7 +53,7 @@ export function EditForm<Item extends Versioned>({
       const remote = await fetchRecord();
       const result = mergeEdits({ base, local, remote }, Object.keys(conflictFields));
       if (result.conflictPaths.length === 0) await saveEdits(remote, result.merged);
-      else setConflict({ ...result, remote });
+      else setConflict({ base, local, remote });
     }
   }
 
@@ -68,8 +68,8 @@ export function EditForm<Item extends Versioned>({
       </PageForm>
       {conflict && (
         <ConflictDialog
-          {...conflict}
           key={conflict.remote.version}
+          versions={conflict}
           fields={conflictFields}
           onResolve={(resolved) => saveEdits(conflict.remote, resolved)}
           onClose={() => setConflict(undefined)}

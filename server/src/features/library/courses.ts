@@ -9,6 +9,7 @@ import { registerAdminResource } from '../../platform/admin/registerAdminResourc
 import { createFieldError, toAdminRecord } from '../../platform/admin/resource';
 import type { Server } from '../../platform/server';
 import { toCourse } from '../content/records';
+import { resizeGroupSchedules } from '../groups/classEvents';
 import { listCourseUsages } from './courseUsages';
 
 export function registerCourseRoutes(server: Server): void {
@@ -20,7 +21,10 @@ export function registerCourseRoutes(server: Server): void {
     searchColumns: ['name', 'description'],
     toRecord: (row) => ({ ...toCourse(row), ...toAdminRecord(row) }),
     toColumns: (input) => ({ ...input, plan: JSON.stringify(input.plan) }),
-    afterSave: linkAssignedTracks,
+    afterSave: async (course, context, previous) => {
+      await linkAssignedTracks(course, context);
+      await resizeGroupSchedules(context, course, previous);
+    },
     listUsages: (course, db) => listCourseUsages(db, course.id),
     beforeDelete: unlinkSharedContent,
   });

@@ -3,15 +3,14 @@ import { type ReactElement, type ReactNode, useId } from 'react';
 
 import { RADIUS } from '../../../theme/radius';
 import { FieldRow } from '../FieldRow';
-
-export type Resolution = 'local' | 'remote' | 'both';
+import type { Resolution } from './mergeEdits';
 
 interface ConflictChoiceProps {
   label: string;
   localContent: ReactNode;
   remoteContent: ReactNode;
   canKeepBoth: boolean;
-  value: Resolution;
+  value: Resolution | null;
   onChange: (resolution: Resolution) => void;
 }
 

@@ -1,45 +1,38 @@
 import { Typography } from '@mui/material';
-import { cloneDeep } from 'es-toolkit';
-import { set } from 'es-toolkit/compat';
 import { type ReactElement, useState } from 'react';
 
+import { UserFacingError } from '../../../api/ApiError';
 import { ConfirmDialog } from '../../ConfirmDialog';
-import { ConflictChoice, type Resolution } from './ConflictChoice';
+import { ChangedContent } from './ChangedContent';
+import { ConflictChoice } from './ConflictChoice';
 import { type ConflictFields, getConflictField } from './conflictFields';
-import { getValueAt, type MergeResult } from './mergeEdits';
+import { mergeEdits, type Resolution, type Versions } from './mergeEdits';
 
 /** Matches the names of multi-paragraph fields, whose two versions can be concatenated. */
 const LONG_TEXT_FIELD = /(Markdown|description|script|text|note)$/;
 
-interface ConflictDialogProps<Item> extends MergeResult<Item> {
-  remote: Item;
+interface ConflictDialogProps<Item> {
+  versions: Versions<Item>;
   fields: ConflictFields<Item>;
   onResolve: (resolved: Item) => Promise<void>;
   onClose: () => void;
 }
 
+/** No choice is preselected, so that nobody's text is dropped by default. */
 export function ConflictDialog<Item extends object>({
-  merged,
-  remote,
-  conflictPaths,
+  versions,
   fields,
   onResolve,
   onClose,
 }: ConflictDialogProps<Item>): ReactElement {
   const [resolutions, setResolutions] = useState<Record<string, Resolution>>({});
+  const { merged, conflictPaths } = mergeEdits(versions, Object.keys(fields), resolutions);
 
-  function getResolution(path: string): Resolution {
-    return resolutions[path] ?? (LONG_TEXT_FIELD.test(path) ? 'both' : 'local');
-  }
-
-  function applyResolutions(): Item {
-    const resolved = cloneDeep(merged);
-    for (const path of conflictPaths) {
-      const values = { local: getValueAt(merged, path), remote: getValueAt(remote, path) };
-      const both = [values.local, values.remote].filter(Boolean).join('\n\n');
-      set(resolved, path, { ...values, both }[getResolution(path)]);
+  async function saveResolutions(): Promise<void> {
+    if (conflictPaths.some((path) => !resolutions[path])) {
+      throw new UserFacingError('Please choose what to keep for each part.');
     }
-    return resolved;
+    await onResolve(merged);
   }
 
   return (
@@ -48,7 +41,7 @@ export function ConflictDialog<Item extends object>({
       confirmLabel="Save these choices"
       cancelLabel="Keep editing"
       maxWidth="md"
-      onConfirm={() => onResolve(applyResolutions())}
+      onConfirm={saveResolutions}
       onClose={onClose}
     >
       <Typography>
@@ -60,10 +53,14 @@ export function ConflictDialog<Item extends object>({
           <ConflictChoice
             key={path}
             label={label}
-            localContent={render(merged)}
-            remoteContent={render(remote)}
+            localContent={
+              <ChangedContent base={render(versions.base)} edited={render(versions.local)} />
+            }
+            remoteContent={
+              <ChangedContent base={render(versions.base)} edited={render(versions.remote)} />
+            }
             canKeepBoth={LONG_TEXT_FIELD.test(path)}
-            value={getResolution(path)}
+            value={resolutions[path] ?? null}
             onChange={(resolution) => setResolutions({ ...resolutions, [path]: resolution })}
           />
         );
