@@ -1,7 +1,6 @@
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import { describe, expect, test } from 'vitest';
 
-import { createSilentMp3 } from '../../../dev/samples/silentMp3';
 import { signInAsStaff } from '../rig/callers';
 import { setUpServer } from '../rig/setUpServer';
 import { createWav, downloadFile, readFixture, truncateToHalf, uploadFile } from './files';
@@ -85,8 +84,8 @@ test.each([
   ['Ogg', readFixture('opus.ogg'), 'Some phones could not play'],
   ['half an MP3', truncateToHalf(readFixture('tagged.mp3')), 'damaged'],
   [
-    'an MP3 that is mostly zeros',
-    Buffer.concat([createSilentMp3(2), Buffer.alloc(200_000)]),
+    'a headerless MP3 that is mostly zeros',
+    Buffer.concat([readFixture('tagged.mp3').subarray(-2880), Buffer.alloc(200_000)]),
     'damaged',
   ],
   ['half an M4A with its index', truncateToHalf(readFixture('index-first.m4a')), 'damaged'],

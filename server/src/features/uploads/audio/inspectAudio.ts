@@ -1,11 +1,13 @@
 import { LIMITS } from '@stillpond/contract/limits';
-import { type Input, type InputAudioTrack, MP3, MP4, WAVE } from 'mediabunny';
+import { EncodedPacketSink, type Input, type InputAudioTrack, MP3, MP4, WAVE } from 'mediabunny';
 
 import { ApiError } from '../../../platform/errors';
 import { createUnsupportedFileError } from '../preparedFile';
 import { INTEGRITY_CHECKS } from './integrity';
 
 const MIN_DURATION_SEC = 0.5;
+const MPEG_LAYER_MASK = 0b110;
+const MPEG_LAYER_THREE = 0b010;
 
 const MESSAGES = {
   unknownFormat: 'This is not a recording that we can read. Please choose an MP3, M4A or WAV file.',
@@ -13,7 +15,7 @@ const MESSAGES = {
   unplayable:
     'Some phones could not play this kind of recording. Please save it as an MP3 or WAV, and upload that.',
   damaged:
-    'This recording is damaged or incomplete. Please save or copy it again, as an MP3 if you can.',
+    'This recording is damaged, or was saved in an unusual way. Please copy it again, or save it as an MP3.',
   tooShort: 'This recording is under a second long. Please check that it is the right file.',
   tooLong: `This recording is over ${LIMITS.practiceMinutes / 60} hours long. Please split it into parts.`,
 };
@@ -58,7 +60,13 @@ async function readAudioDetails(input: Input, filePath: string): Promise<AudioDe
 async function getExtension(input: Input, track: InputAudioTrack): Promise<AudioExtension> {
   const format = await input.getFormat();
   if (format === WAVE) return 'wav';
-  if (format === MP3) return 'mp3';
+  if (format === MP3 && (await isLayerThree(track))) return 'mp3';
   if (format === MP4 && (await track.getCodec()) === 'aac') return 'm4a';
   throw createUnsupportedFileError(MESSAGES.unplayable);
+}
+
+/** The MP3 demuxer also reads MPEG layers I and II, which Android need not support. */
+async function isLayerThree(track: InputAudioTrack): Promise<boolean> {
+  const frame = await new EncodedPacketSink(track).getFirstPacket();
+  return ((frame?.data[1] ?? 0) & MPEG_LAYER_MASK) === MPEG_LAYER_THREE;
 }
