@@ -1,3 +1,4 @@
+import '@fontsource-variable/inter/wght.css';
 import '@fontsource/patrick-hand/400.css';
 // Precedes the imports that create schemas.
 import './configureZod';

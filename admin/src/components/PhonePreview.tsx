@@ -1,5 +1,5 @@
 import { Box, FormLabel } from '@mui/material';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 
 const PHONE_WIDTH = 375;
 
@@ -7,10 +7,16 @@ interface PhonePreviewProps {
   /** The name of the previewed field. */
   label: string;
   height?: number;
+  scrollAreaRef?: Ref<HTMLDivElement>;
   children: ReactNode;
 }
 
-export function PhonePreview({ label, height = 572, children }: PhonePreviewProps): ReactElement {
+export function PhonePreview({
+  label,
+  height = 572,
+  scrollAreaRef,
+  children,
+}: PhonePreviewProps): ReactElement {
   return (
     <Box sx={{ width: PHONE_WIDTH, maxWidth: '100%' }}>
       <FormLabel component="div">How it looks on a phone</FormLabel>
@@ -18,6 +24,7 @@ export function PhonePreview({ label, height = 572, children }: PhonePreviewProp
         sx={{ overflow: 'hidden', border: 6, borderColor: 'role.hairline', borderRadius: '32px' }}
       >
         <Box
+          ref={scrollAreaRef}
           role="region"
           aria-label={`Phone preview of ${label.toLowerCase()}`}
           tabIndex={0}

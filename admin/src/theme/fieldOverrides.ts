@@ -23,7 +23,14 @@ export function createFieldOverrides(colors: Colors): ThemeOptions['components']
     MuiInputLabel: {
       defaultProps: { shrink: true },
       styleOverrides: {
-        root: { position: 'static', maxWidth: '100%', transform: 'none', whiteSpace: 'normal' },
+        root: {
+          position: 'static',
+          maxWidth: '100%',
+          transform: 'none',
+          whiteSpace: 'normal',
+          // Labels mark the optional fields, so react-admin's asterisk on required ones is hidden.
+          '& [aria-hidden]': { display: 'none' },
+        },
       },
     },
     MuiOutlinedInput: {

@@ -18,7 +18,7 @@ export function createSurfaceOverrides(colors: Colors): ThemeOptions['components
     },
     MuiTableCell: {
       styleOverrides: {
-        root: { height: 44, padding: '8px', borderBottom: hairline },
+        root: { height: 44, padding: '8px 12px', borderBottom: hairline },
         head: { color: colors.mutedText, fontWeight: 500, whiteSpace: 'nowrap' },
       },
     },

@@ -34,7 +34,8 @@ function createConsoleTheme(mode: PaletteMode, colors: Colors): Theme {
       divider: colors.hairline,
     },
     typography: {
-      fontFamily: 'system-ui, -apple-system, "Segoe UI", Roboto, sans-serif',
+      // The bundled Inter is downloaded only where none of the system fonts before it exists.
+      fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", "Inter Variable", sans-serif',
       h1: { ...TITLE_FONT, fontSize: '2.25rem', lineHeight: 1.15 },
       h2: { ...TITLE_FONT, fontSize: '1.5rem', lineHeight: 1.25 },
       h3: { fontSize: '1rem', fontWeight: 700, lineHeight: 1.4 },

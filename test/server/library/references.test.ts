@@ -101,13 +101,16 @@ describe('a track', () => {
       listenedSec: 600,
       completed: true,
     };
-    await member.call(syncRoutes.sessions, { body: { items: [session] } });
+    const syncSessions = (items: (typeof session)[]) =>
+      member.call(syncRoutes.syncCollection, {
+        params: { collection: 'sessions' },
+        body: { items },
+      });
+    await syncSessions([session]);
 
     await staff.call(trackRoutes.remove, { params: { id: track.id } });
 
-    expect((await member.call(syncRoutes.sessions, { body: { items: [] } })).items).toMatchObject([
-      session,
-    ]);
+    expect((await syncSessions([])).items).toMatchObject([session]);
   });
 });
 

@@ -16,6 +16,7 @@ import { useFinishEditing } from './useFinishEditing';
 interface DeleteButtonProps {
   id: string;
   name: string;
+  label?: string;
   /** Says what deleting the record does. */
   message: string;
 }
@@ -26,7 +27,7 @@ export function DeleteButton(props: DeleteButtonProps): ReactElement {
   return (
     <>
       <Button color="error" startIcon={<DeleteOutlineRounded />} onClick={() => setIsOpen(true)}>
-        Delete
+        {props.label ?? 'Delete'}
       </Button>
       {isOpen && <DeleteDialog {...props} onClose={() => setIsOpen(false)} />}
     </>

@@ -22,6 +22,7 @@ interface EditPageProps<Item extends AdminRecord> extends Pick<
   actions?: ReactNode;
   /** Says what deleting does. Without it, the page has no Delete button. */
   deleteMessage?: string;
+  deleteLabel?: string;
   /** The page to open after saving. Defaults to the list. */
   getSavedPath?: (id: string) => string;
 }
@@ -32,6 +33,7 @@ export function EditPage<Item extends AdminRecord>({
   listLabel,
   actions,
   deleteMessage,
+  deleteLabel,
   getSavedPath,
   ...formProps
 }: EditPageProps<Item>): ReactElement {
@@ -52,6 +54,12 @@ export function EditPage<Item extends AdminRecord>({
   // `gcTime: 0` keeps the form from starting with a cached, stale version.
   const query = useQuery({ queryKey: [resource, 'edit', id], queryFn: fetchRecord, gcTime: 0 });
 
+  function handleSaved(message: string): void {
+    // The title may have changed, and `getSavedPath` may name this same page.
+    void query.refetch();
+    finishEditing(message, getSavedPath?.(id) ?? backLink.to);
+  }
+
   return (
     <RecordContextProvider value={query.data}>
       <Page
@@ -67,10 +75,15 @@ export function EditPage<Item extends AdminRecord>({
               record={record}
               fetchRecord={fetchRecord}
               updateRecord={updateRecord}
-              onSaved={(message) => finishEditing(message, getSavedPath?.(id) ?? backLink.to)}
+              onSaved={handleSaved}
               secondaryActions={
                 deleteMessage && (
-                  <DeleteButton id={id} name={getTitle(record)} message={deleteMessage} />
+                  <DeleteButton
+                    id={id}
+                    name={getTitle(record)}
+                    label={deleteLabel}
+                    message={deleteMessage}
+                  />
                 )
               }
             />

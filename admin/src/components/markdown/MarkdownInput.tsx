@@ -1,5 +1,14 @@
 import { Box, FormControl, FormHelperText, FormLabel, OutlinedInput } from '@mui/material';
-import { lazy, type ReactElement, type ReactNode, Suspense, useDeferredValue, useId } from 'react';
+import {
+  lazy,
+  type ReactElement,
+  type ReactNode,
+  Suspense,
+  type UIEvent,
+  useDeferredValue,
+  useId,
+  useRef,
+} from 'react';
 import { useController } from 'react-hook-form';
 
 import { PhonePreview } from '../PhonePreview';
@@ -28,6 +37,13 @@ export function MarkdownInput({
   const { field, fieldState } = useController<Record<string, string>>({ name: source });
   const { ref, ...inputProps } = field;
   const previewText = useDeferredValue(inputProps.value);
+  const previewRef = useRef<HTMLDivElement>(null);
+
+  function syncPreviewScroll({ currentTarget: textarea }: UIEvent): void {
+    const preview = previewRef.current;
+    const fraction = textarea.scrollTop / (textarea.scrollHeight - textarea.clientHeight);
+    preview?.scrollTo({ top: fraction * (preview.scrollHeight - preview.clientHeight) });
+  }
 
   return (
     <Box sx={{ display: 'flex', flexWrap: 'wrap', justifyContent: 'center', gap: 3 }}>
@@ -40,6 +56,7 @@ export function MarkdownInput({
           inputRef={ref}
           multiline
           rows={20}
+          inputProps={{ onScroll: syncPreviewScroll }}
           aria-describedby={helperId}
           sx={{ lineHeight: 1.6 }}
         />
@@ -48,7 +65,7 @@ export function MarkdownInput({
             'Select some words, then use the buttons above. Leave an empty line between paragraphs.'}
         </FormHelperText>
       </FormControl>
-      <PhonePreview label={label}>
+      <PhonePreview label={label} scrollAreaRef={previewRef}>
         {previewHeader}
         <Suspense>
           <MarkdownText markdown={previewText} />

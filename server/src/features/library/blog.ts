@@ -19,6 +19,7 @@ export function registerBlogRoutes(server: Server): void {
     getLabel: (post) => post.title,
     selectRows: (db) => db.selectFrom('blogPosts').selectAll(),
     searchColumns: ['title', 'bodyMarkdown'],
+    tieBreakColumn: 'week',
     listConditions: (query, now) => [
       matchValue('courseId', query.courseId),
       matchValue('week', query.week),

@@ -19,6 +19,7 @@ export function registerReadingRoutes(server: Server): void {
     getLabel: (reading) => reading.title,
     selectRows: (db) => db.selectFrom('readings').selectAll(),
     searchColumns: ['title', 'topic', 'bodyMarkdown'],
+    tieBreakColumn: 'title',
     listConditions: (query, now) => [
       matchArrayElement('courseIds', query.courseId),
       matchPublishStatus(query.status, now),

@@ -18,6 +18,7 @@ export function registerResourceLinkRoutes(server: Server): void {
     getLabel: (link) => link.title,
     selectRows: (db) => db.selectFrom('resources').selectAll(),
     searchColumns: ['title', 'category', 'url', 'note'],
+    tieBreakColumn: 'position',
     listConditions: (query, now) => [
       matchValue('category', query.category),
       matchPublishStatus(query.status, now),

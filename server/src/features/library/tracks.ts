@@ -23,6 +23,7 @@ export function registerTrackRoutes(server: Server): void {
     getLabel: (track) => track.title,
     selectRows: (db) => db.selectFrom('tracks').selectAll(),
     searchColumns: ['title', 'topic'],
+    tieBreakColumn: 'title',
     listConditions: (query, now) => [
       matchValue('kind', query.kind),
       matchArrayElement('courseIds', query.courseId),

@@ -20,6 +20,7 @@ export function registerWisdomRoutes(server: Server): void {
     getLabel: getWisdomTitle,
     selectRows: (db) => db.selectFrom('wisdomItems').selectAll(),
     searchColumns: ['text', 'attribution'],
+    tieBreakColumn: 'position',
     listConditions: (query, now) => [
       matchValue('type', query.type),
       matchPublishStatus(query.status, now),

@@ -14,12 +14,14 @@ interface PageRequest<Row> {
   query: ListQuery;
   searchColumns: readonly string[];
   conditions?: Condition[];
+  /** Orders rows that the requested sort leaves tied, ascending. */
+  tieBreakColumn?: string;
 }
 
 /** Searches, filters and sorts `rows`, and returns one page with the total count. */
 export async function fetchPage<Row, Item>(
   db: Database,
-  { rows, query, searchColumns, conditions = [] }: PageRequest<Row>,
+  { rows, query, searchColumns, conditions = [], tieBreakColumn }: PageRequest<Row>,
   toItem: (row: Row) => Item,
 ): Promise<AdminPage<Item>> {
   const { q = '', sort, order, cursor, limit } = query;
@@ -28,10 +30,11 @@ export async function fetchPage<Row, Item>(
   const isTextSort = searchColumns.includes(sort);
   const sortKey = isTextSort ? sql`lower(${sql.ref(sort)})` : sql.ref(sort);
   const direction = order === 'asc' ? sql`asc` : sql`desc`;
+  const tieBreak = tieBreakColumn ? sql`${sql.ref(tieBreakColumn)}, id` : sql`id ${direction}`;
 
   const page = await sql<Row>`
     select * from ${matches}
-    order by ${sortKey} ${direction}, id ${direction}
+    order by ${sortKey} ${direction}, ${tieBreak}
     limit ${limit} offset ${cursor}
   `.execute(db);
   const count = await sql<{ total: number }>`select count(*) as total from ${matches}`.execute(db);

@@ -33,7 +33,13 @@ interface ResourceRoutes<Item, Input, Query> {
 }
 
 /** An `AdminResource` whose columns are checked against its table. */
-interface TableResource<Table extends EditableTable, Row, Item, Input, Query> extends AdminResource<Row, Item, Input, Query, Insertable<DB[Table]>> {
+interface TableResource<Table extends EditableTable, Row, Item, Input, Query> extends AdminResource<
+  Row,
+  Item,
+  Input,
+  Query,
+  Insertable<DB[Table]>
+> {
   table: Table;
 }
 
@@ -58,6 +64,7 @@ export function registerAdminResource<
       rows: resource.selectRows(db),
       query,
       searchColumns: resource.searchColumns,
+      tieBreakColumn: resource.tieBreakColumn,
       conditions: resource.listConditions?.(query, now),
     };
     return fetchPage(db, request, (row) => resource.toRecord(row, now));

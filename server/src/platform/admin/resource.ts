@@ -22,6 +22,8 @@ export interface AdminResource<Row, Item, Input, Query = never, Columns = object
   /** Selects every row. Search, filters and sorting refer to its output columns. */
   selectRows: (db: Database) => Expression<Row>;
   searchColumns: readonly string[];
+  /** Orders tied rows, such as those of one import when sorting by `updatedAt`. */
+  tieBreakColumn?: string;
   listConditions?: (query: Query, now: Date) => Condition[];
   /** The result must hold every input field, since an update is merged into it. */
   toRecord: (row: Row, now: Date) => Item;

@@ -30,6 +30,8 @@ export function CourseEditPage(): ReactElement {
       listLabel="Courses and weeks"
       schema={courseRoutes.create.body}
       conflictFields={CONFLICT_FIELDS}
+      getSavedPath={(id) => `/courses/${id}`}
+      deleteLabel="Delete the course"
       deleteMessage="Its weekly plan will be deleted. Tracks and readings that other courses share will stay, and people keep their practice history."
     >
       <PlanCard />

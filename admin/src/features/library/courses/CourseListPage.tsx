@@ -35,7 +35,12 @@ export function CourseListPage(): ReactElement {
               </RecordLink>
             )}
           />
-          <Column source="weeks" label="Length" render={({ weeks }) => `${weeks} weeks`} />
+          <Column
+            source="weeks"
+            label="Length"
+            render={({ weeks }) => `${weeks} weeks`}
+            cellSx={() => ({ whiteSpace: 'nowrap' })}
+          />
           <Column label="Plan" render={(course) => <PlanBadge course={course} />} />
           <Column source="order" label="Position" />
         </DataTable>

@@ -1,13 +1,12 @@
 import { LIMITS } from '@stillpond/contract/limits';
-import { EncodedPacketSink, type Input, type InputAudioTrack, MP3, MP4, WAVE } from 'mediabunny';
+import { type Input, type InputAudioTrack, MP3, MP4, WAVE } from 'mediabunny';
 
 import { ApiError } from '../../../platform/errors';
 import { createUnsupportedFileError } from '../preparedFile';
-import { INTEGRITY_CHECKS } from './integrity';
+import { measureM4a, measureMp3, measureWav } from './measurements';
 
 const MIN_DURATION_SEC = 0.5;
-const MPEG_LAYER_MASK = 0b110;
-const MPEG_LAYER_THREE = 0b010;
+const MEASURE_BY_EXTENSION = { mp3: measureMp3, m4a: measureM4a, wav: measureWav };
 
 const MESSAGES = {
   unknownFormat: 'This is not a recording that we can read. Please choose an MP3, M4A or WAV file.',
@@ -20,7 +19,7 @@ const MESSAGES = {
   tooLong: `This recording is over ${LIMITS.practiceMinutes / 60} hours long. Please split it into parts.`,
 };
 
-type AudioExtension = keyof typeof INTEGRITY_CHECKS;
+type AudioExtension = keyof typeof MEASURE_BY_EXTENSION;
 
 interface AudioDetails {
   extension: AudioExtension;
@@ -45,11 +44,8 @@ async function readAudioDetails(input: Input, filePath: string): Promise<AudioDe
   if (!track) throw createUnsupportedFileError(MESSAGES.unknownFormat);
 
   const extension = await getExtension(input, track);
-  const isIntact = await INTEGRITY_CHECKS[extension](track, filePath);
+  const { durationSec, isIntact } = await MEASURE_BY_EXTENSION[extension](track, filePath);
   if (!isIntact) throw createUnsupportedFileError(MESSAGES.damaged);
-
-  // Counted from the packets, because the headers of joined or variable-rate MP3s are wrong.
-  const durationSec = await track.computeDuration();
   if (durationSec < MIN_DURATION_SEC) throw createUnsupportedFileError(MESSAGES.tooShort);
   if (durationSec > LIMITS.practiceMinutes * 60) throw createUnsupportedFileError(MESSAGES.tooLong);
 
@@ -60,13 +56,7 @@ async function readAudioDetails(input: Input, filePath: string): Promise<AudioDe
 async function getExtension(input: Input, track: InputAudioTrack): Promise<AudioExtension> {
   const format = await input.getFormat();
   if (format === WAVE) return 'wav';
-  if (format === MP3 && (await isLayerThree(track))) return 'mp3';
+  if (format === MP3) return 'mp3';
   if (format === MP4 && (await track.getCodec()) === 'aac') return 'm4a';
   throw createUnsupportedFileError(MESSAGES.unplayable);
-}
-
-/** The MP3 demuxer also reads MPEG layers I and II, which Android need not support. */
-async function isLayerThree(track: InputAudioTrack): Promise<boolean> {
-  const frame = await new EncodedPacketSink(track).getFirstPacket();
-  return ((frame?.data[1] ?? 0) & MPEG_LAYER_MASK) === MPEG_LAYER_THREE;
 }

@@ -65,7 +65,11 @@ function DayCell({ day, week, tracks }: DayOverviewProps & { day: number }): Rea
           <Thumbnail url={mainPractice.coverUrl} />
           <Typography variant="caption" sx={{ flex: 1, overflowWrap: 'anywhere' }}>
             {mainPractice.title}
-            {otherPractices.length > 0 && `, and ${otherPractices.length} more`}
+            {otherPractices.length > 0 && (
+              <Box component="span" sx={{ display: 'block', color: 'text.secondary' }}>
+                and {otherPractices.length} more
+              </Box>
+            )}
           </Typography>
           <Badge>{formatDuration(sumBy(practices, ({ durationSec }) => durationSec))}</Badge>
         </>
