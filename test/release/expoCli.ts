@@ -13,6 +13,8 @@ const OFFLINE_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
+export const RELEASE_SETTINGS = { EXPO_PUBLIC_API_URL: 'https://stillpond.example.org' };
+
 /** Runs Expo's CLI with no setting of the developer's own, and returns its standard output. */
 export async function runExpo(
   workspace: 'app' | 'dev',
