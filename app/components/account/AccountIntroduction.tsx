@@ -1,23 +1,21 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/spacing';
 import { Companion } from '../art/Companion';
 import { Card } from '../common/card/Card';
-import { Text } from '../common/text/Text';
 
-export function AccountIntroduction({ message }: { message: string }): ReactElement {
+/** Heads an account screen: the companion, with `children` beside it. */
+export function AccountIntroduction({ children }: { children: ReactNode }): ReactElement {
   return (
     <Card tone="accent" style={styles.card}>
       <Companion size={56} mood={4} />
-      <Text variant="small" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.content}>{children}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  message: { flex: 1 },
+  content: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from '@react-navigation/native';
 import {
   MAILED_CODE_MINUTES,
   mailedCodeSchema,
@@ -16,6 +17,7 @@ import { Button } from '../common/buttons/Button';
 import { FormTextField } from '../common/fields/FormTextField';
 import { PageScroll } from '../common/layout/PageScroll';
 import { Subpage } from '../common/layout/Subpage';
+import { Text } from '../common/text/Text';
 import { AccountIntroduction } from './AccountIntroduction';
 import { MAILED_CODE_INPUT, NEW_PASSWORD_INPUT } from './inputProps';
 import { SubmitButton } from './SubmitButton';
@@ -48,11 +50,15 @@ export function MailedCodePage({
     form.resetField('code');
     showToast(t('code.resent'));
   });
+  // The system's back gesture returns to the first step, where the typed details still are.
+  usePreventRemove(!submission.isSubmitting, onBack);
 
   return (
     <Subpage title={t('code.title')} onBack={onBack}>
       <PageScroll>
-        <AccountIntroduction message={message} />
+        <AccountIntroduction>
+          <Text variant="small">{message}</Text>
+        </AccountIntroduction>
         <FormTextField
           {...MAILED_CODE_INPUT}
           control={form.control}

@@ -1,7 +1,7 @@
 export const account = {
   fields: {
     displayName: 'Display name',
-    displayNameHint: 'Other members see this. It need not be your real name.',
+    displayNameHint: 'Members see this. It need not be your real name.',
     email: 'E-mail address',
     emailHint: 'Never shown to other members.',
     password: 'Password',
@@ -13,15 +13,17 @@ export const account = {
   register: {
     title: 'Register',
     introduction:
-      'An account keeps your journal safe if you change phone, and opens the community.',
+      'An account opens the community. It also uploads your practice, reviews and favourites, to keep them safe.',
     submit: 'Create account',
     signIn: 'I already have an account',
     done: 'Your account is ready',
   },
   signIn: {
     title: 'Sign in',
-    introduction: 'Welcome back. Your journal and your course will be just as you left them.',
-    expired: 'Your sign-in has ended. Nothing is lost. Please sign in again.',
+    introduction:
+      'Welcome back. Signing in uploads the practice, reviews and favourites on this phone to your account.',
+    expired:
+      'Your sign-in has ended. Nothing is lost. Signing in again uploads what is waiting on this phone.',
     submit: 'Sign in',
     useCode: 'E-mail me a code instead',
     resetPassword: 'Forgotten your password?',

@@ -19,8 +19,6 @@ export const sync = {
     export: 'Export a copy',
     syncNow: 'Back up now',
   },
-  uploadNotice:
-    'Once you are signed in, the practice, reviews and favourites on this phone are uploaded to your account.',
   notesSwitch: {
     label: 'Back up my notes',
     on: 'Notes and worksheets are uploaded and stored encrypted. Facilitators cannot read them.',

@@ -1,8 +1,9 @@
+import { getCurrentCourse } from '@stillpond/app/stores/currentCourse';
 import { noteStore } from '@stillpond/app/stores/recordStores';
 import { useSessionStore } from '@stillpond/app/stores/sessionStore';
 import { syncRecords } from '@stillpond/app/stores/syncStore';
 import { accountRoutes } from '@stillpond/contract/routes/accounts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FAKE_MAILED_CODE, FAKE_PASSWORD } from '../../fakeServer/handlers/accounts';
 import { createNoteInput } from '../../fakeServer/personalRecords';
@@ -57,6 +58,23 @@ describe('Register', () => {
     expect(screen.queryByLabelText('Six-digit code')).toBeNull();
   });
 
+  test('signs the person in when the first confirmation arrived but its response did not', async () => {
+    const app = await renderApp();
+    await app.navigate('Register');
+    await submitRegistration();
+    await fillIn('Six-digit code', FAKE_MAILED_CODE);
+    const respond = app.server.respond.bind(app.server);
+    jest
+      .spyOn(app.server, 'respond')
+      .mockImplementationOnce((request) => respond(request).then(() => 'timeout'));
+
+    await press('Confirm');
+    expect(getMember()).toBeNull();
+    await press('Confirm');
+
+    expect(getMember()?.email).toBe('wren@example.org');
+  });
+
   test("shows the server's refusal beside its field", async () => {
     const app = await renderApp();
     app.server.accounts.addMember();
@@ -88,6 +106,30 @@ describe('Sign in', () => {
     await submitPassword();
 
     expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  test('keeps the week of a guest who never chose a course', async () => {
+    const app = await openSignIn();
+    app.phone.clock.advanceTime(15 * 24 * 60 * 60_000);
+    await app.setAppState('active');
+
+    await submitPassword();
+
+    expect(getCurrentCourse()?.position.week).toBe(3);
+  });
+
+  test('uploads later notes without being asked', async () => {
+    const app = await openSignIn();
+    await submitPassword();
+    await waitFor(() =>
+      expect(app.server.sync.listRecords(app.member.id, 'profile')).toHaveLength(1),
+    );
+
+    await noteStore.save(createNoteInput());
+
+    await waitFor(() =>
+      expect(app.server.sync.listRecords(app.member.id, 'notes')).toHaveLength(1),
+    );
   });
 
   test('works with a mailed code', async () => {

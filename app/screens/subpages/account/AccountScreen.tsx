@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountIntroduction } from '../../../components/account/AccountIntroduction';
 import { ExpiredSignInBanner } from '../../../components/account/ExpiredSignInBanner';
-import { MemberSummary } from '../../../components/account/MemberSummary';
 import { NotesBackupSwitch } from '../../../components/account/NotesBackupSwitch';
 import { SyncProgress } from '../../../components/account/SyncProgress';
 import { Button } from '../../../components/common/buttons/Button';
@@ -12,6 +12,7 @@ import { Subpage } from '../../../components/common/layout/Subpage';
 import { ListRow } from '../../../components/common/rows/ListRow';
 import { RowGroup } from '../../../components/common/rows/RowGroup';
 import { EmptyState } from '../../../components/common/states/EmptyState';
+import { Text } from '../../../components/common/text/Text';
 import { useSignOut } from '../../../hooks/useSignOut';
 import { useSessionStore } from '../../../stores/sessionStore';
 import type { RootScreenProps } from '../../../types/navigation/root';
@@ -42,7 +43,14 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
   return (
     <Subpage title={t('overview.title')}>
       <PageScroll>
-        <MemberSummary member={member} />
+        <AccountIntroduction>
+          <Text variant="title" headingLevel={2}>
+            {member.displayName}
+          </Text>
+          <Text variant="small" color="textMuted">
+            {member.email}
+          </Text>
+        </AccountIntroduction>
         {isSignInExpired ? (
           <ExpiredSignInBanner />
         ) : (

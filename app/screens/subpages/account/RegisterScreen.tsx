@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { accountRoutes } from '@stillpond/contract/routes/accounts';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,44 +11,40 @@ import {
   NEW_PASSWORD_INPUT,
 } from '../../../components/account/inputProps';
 import { MailedCodePage } from '../../../components/account/MailedCodePage';
+import { NotesBackupSwitch } from '../../../components/account/NotesBackupSwitch';
 import { SubmitButton } from '../../../components/account/SubmitButton';
-import { UploadNotice } from '../../../components/account/UploadNotice';
 import { TextLink } from '../../../components/common/buttons/TextLink';
 import { FormTextField } from '../../../components/common/fields/FormTextField';
 import { PageScroll } from '../../../components/common/layout/PageScroll';
 import { Subpage } from '../../../components/common/layout/Subpage';
+import { RowGroup } from '../../../components/common/rows/RowGroup';
+import { Text } from '../../../components/common/text/Text';
 import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { type AccountRequest, startRegistration } from '../../../services/accountService';
-import { signInWithCode } from '../../../stores/membership';
+import { useRegistration } from '../../../hooks/useRegistration';
 import type { RootScreenProps } from '../../../types/navigation/root';
-
-type Registration = AccountRequest<'register'>;
 
 export function RegisterScreen({ navigation }: RootScreenProps<'Register'>): ReactElement {
   const { t } = useTranslation('account');
   const closeWithToast = useCloseWithToast();
-  const [challenge, setChallenge] = useState<{ id: string; request: Registration } | null>(null);
+  const registration = useRegistration();
   const form = useForm({
     resolver: zodResolver(accountRoutes.register.body),
     defaultValues: { displayName: '', email: '', password: '' },
   });
-  const submission = useFormSubmit(form, requestCode);
+  const submission = useFormSubmit(form, registration.requestCode);
 
-  async function requestCode(request: Registration): Promise<void> {
-    setChallenge({ id: await startRegistration(request), request });
-  }
-
-  if (challenge) {
+  if (registration.challenge) {
+    const { challenge } = registration;
     return (
       <MailedCodePage
         message={t('code.sent', { email: challenge.request.email })}
         onSubmit={async ({ code }) => {
-          await signInWithCode({ challengeId: challenge.id, code });
+          await registration.confirmCode(challenge, code);
           closeWithToast(t('register.done'));
         }}
-        onResend={() => requestCode(challenge.request)}
-        onBack={() => setChallenge(null)}
+        onResend={() => registration.requestCode(challenge.request)}
+        onBack={registration.cancel}
       />
     );
   }
@@ -56,7 +52,12 @@ export function RegisterScreen({ navigation }: RootScreenProps<'Register'>): Rea
   return (
     <Subpage title={t('register.title')}>
       <PageScroll>
-        <AccountIntroduction message={t('register.introduction')} />
+        <AccountIntroduction>
+          <Text variant="small">{t('register.introduction')}</Text>
+        </AccountIntroduction>
+        <RowGroup>
+          <NotesBackupSwitch />
+        </RowGroup>
         <FormTextField
           {...DISPLAY_NAME_INPUT}
           control={form.control}
@@ -81,8 +82,9 @@ export function RegisterScreen({ navigation }: RootScreenProps<'Register'>): Rea
           name="password"
           label={t('fields.password')}
           hint={t('fields.newPasswordHint')}
+          enterKeyHint="go"
+          onSubmitEditing={submission.submit}
         />
-        <UploadNotice />
         <SubmitButton label={t('register.submit')} submission={submission} />
         <TextLink
           align="center"

@@ -7,13 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { AccountIntroduction } from '../../../components/account/AccountIntroduction';
 import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT } from '../../../components/account/inputProps';
 import { MailedCodePage } from '../../../components/account/MailedCodePage';
+import { NotesBackupSwitch } from '../../../components/account/NotesBackupSwitch';
 import { SubmitButton } from '../../../components/account/SubmitButton';
-import { UploadNotice } from '../../../components/account/UploadNotice';
 import { Button } from '../../../components/common/buttons/Button';
 import { TextLink } from '../../../components/common/buttons/TextLink';
 import { FormTextField } from '../../../components/common/fields/FormTextField';
 import { PageScroll } from '../../../components/common/layout/PageScroll';
 import { Subpage } from '../../../components/common/layout/Subpage';
+import { RowGroup } from '../../../components/common/rows/RowGroup';
+import { Text } from '../../../components/common/text/Text';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
@@ -70,9 +72,14 @@ export function SignInScreen(): ReactElement {
   return (
     <Subpage title={t('signIn.title')}>
       <PageScroll>
-        <AccountIntroduction
-          message={t(isSignInExpired ? 'signIn.expired' : 'signIn.introduction')}
-        />
+        <AccountIntroduction>
+          <Text variant="small">
+            {t(isSignInExpired ? 'signIn.expired' : 'signIn.introduction')}
+          </Text>
+        </AccountIntroduction>
+        <RowGroup>
+          <NotesBackupSwitch />
+        </RowGroup>
         <FormTextField
           {...EMAIL_INPUT}
           control={form.control}
@@ -89,7 +96,6 @@ export function SignInScreen(): ReactElement {
           enterKeyHint="go"
           onSubmitEditing={submission.submit}
         />
-        <UploadNotice />
         <SubmitButton label={t('signIn.submit')} submission={submission} />
         <Button
           variant="neutral"
