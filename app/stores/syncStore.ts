@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { create } from 'zustand';
 
 import { getServices } from '../services/appServices';
-import type { RecordScope } from '../services/records/recordScope';
 import { openStoredValue } from '../services/storage/appStorage';
 import { syncCollections } from '../services/sync/syncCollections';
 import { sessionCredentials } from './credentials';

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './rig/chromium';
+import { findChromium } from '../../dev/launcher/chromium';
 
 export default defineConfig({
   globalSetup: './rig/globalSetup.ts',

@@ -1,19 +1,9 @@
 import { execFile } from 'node:child_process';
-import path from 'node:path';
 import { promisify } from 'node:util';
 
-import fastifyStatic from '@fastify/static';
 import { PROJECT_DIRECTORY } from '@stillpond/server/paths';
-import fastify from 'fastify';
 
-import { runExpo } from '../../release/expoCli';
-
-const APP_OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev', 'dist');
-
-function exportApp() {
-  const args = ['export', '--platform', 'web', '--no-minify', '--output-dir', APP_OUTPUT_DIRECTORY];
-  return runExpo('dev', args);
-}
+import { exportWebApp, serveWebApp } from '../../../dev/launcher/webApp';
 
 function buildConsole() {
   return promisify(execFile)('npm', ['run', 'build', '--workspace', 'admin'], {
@@ -29,7 +19,7 @@ function buildConsole() {
 export default async function globalSetup() {
   const skippedBuilds = process.env.SKIP_BUILD?.split(',') ?? [];
   if (!process.env.APP_URL && !skippedBuilds.includes('app')) {
-    await exportApp();
+    await exportWebApp();
   }
   if (!skippedBuilds.includes('console')) {
     await buildConsole();
@@ -38,9 +28,7 @@ export default async function globalSetup() {
     return undefined;
   }
 
-  const appServer = fastify({ forceCloseConnections: true });
-  await appServer.register(fastifyStatic, { root: APP_OUTPUT_DIRECTORY });
-  appServer.get('/join', (_request, reply) => reply.sendFile('index.html'));
-  process.env.APP_URL = await appServer.listen({ host: '127.0.0.1', port: 0 });
-  return () => appServer.close();
+  const appServer = await serveWebApp();
+  process.env.APP_URL = appServer.url;
+  return appServer.stop;
 }

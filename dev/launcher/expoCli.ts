@@ -20,7 +20,7 @@ export async function runExpo(
   workspace: 'app' | 'dev',
   args: string[],
   settings: Record<string, string> = {},
-) {
+): Promise<string> {
   const { PATH, HOME, TMPDIR } = process.env;
   const { stdout } = await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: path.join(PROJECT_DIRECTORY, workspace),
