@@ -109,19 +109,19 @@ export class Replica<Content extends PersonalRecord> {
   applyPage(items: unknown[], cursor: string): Promise<void> {
     const remoteRecords = items.flatMap((item) => this.schema.safeParse(item).data ?? []);
     return this.enqueue(async () => {
-      const storedRecords = await this.readForUpdate(remoteRecords.map((record) => record.id));
-      const syncedIds: string[] = [];
-      const pendingIds: string[] = [];
-      const records = remoteRecords.map((remote) => {
-        const merged = mergeRecords(storedRecords.get(remote.id) ?? remote, remote);
-        (merged === remote ? syncedIds : pendingIds).push(remote.id);
-        return merged;
-      });
-      await this.outbox.addIds(pendingIds);
+      // The server's copy already includes any record that is not pending.
+      const pendingIds = await this.outbox.getIds();
+      const pendingRecords = await this.readForUpdate(
+        remoteRecords.map((record) => record.id).filter((id) => pendingIds.has(id)),
+      );
+      const records = remoteRecords.map((remote) =>
+        mergeRecords(pendingRecords.get(remote.id) ?? remote, remote),
+      );
+      const syncedRecords = records.filter((record, index) => record === remoteRecords[index]);
       await this.write({ records, origin: 'remote' });
       // Only the new cursor can detect that a restored server has lost these records.
       await this.syncState.write(CURSOR_ID, cursor);
-      await this.outbox.removeIds(syncedIds);
+      await this.outbox.removeIds(syncedRecords.map((record) => record.id));
     });
   }
 

@@ -34,7 +34,8 @@ export function createBatchReader(
     const batch: Synced<PersonalRecord>[] = [];
     let byteCount = 0;
     for (const id of await replica.listPendingIds()) {
-      const record = await replica.readPending(id);
+      // A record that cannot be read now stays pending, and the backup status counts it.
+      const record = await replica.readPending(id).catch(() => undefined);
       if (!record || isSent(record)) {
         continue;
       }

@@ -3,6 +3,7 @@ import { DAY_MS, MINUTE_MS } from '@stillpond/server/platform/clock';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import {
+  createNoteInput,
   createProfileInput,
   createSessionInput,
   createSurveyInput,
@@ -55,14 +56,32 @@ test('an edit made while its note is being uploaded goes up too', async () => {
   expect(await listRecords(first.member)).toMatchObject([{ text: 'During', conflicts: [] }]);
 });
 
-test('a damaged note on the phone does not block the rest', async () => {
-  await saveNotes(first, 2, 'note');
-  const key = [...first.keyValueStore.rows.keys()].find((name) => name.endsWith('notes#note-0'));
-  first.keyValueStore.rows.set(key!, '{"text":');
+describe('one odd note does not block the rest', () => {
+  let key: string;
 
-  await first.sync();
+  beforeEach(async () => {
+    await saveNotes(first, 2, 'note');
+    key = [...first.keyValueStore.rows.keys()].find((name) => name.endsWith('notes#note-0'))!;
+  });
 
-  expect(await listRecords(first.member)).toMatchObject([{ id: 'note-1' }]);
+  function saveOversizedNote() {
+    first.maxRequestLength = 200_000;
+    const entries = Array(30).fill({ prompt: 'And then?', answer: 'a'.repeat(10_000) });
+    const worksheet = { kind: 'record', title: 'Moments', entries };
+    return first.save('notes', createNoteInput({ id: 'note-0', worksheet }));
+  }
+
+  test.each([
+    ['damaged', () => first.keyValueStore.rows.set(key, '{"text":')],
+    ['unreadable', () => first.keyValueStore.unreadableKeys.add(key)],
+    ['too large to send', saveOversizedNote],
+  ])('when it is %s', async (_fault, applyFault) => {
+    await applyFault();
+
+    await first.sync();
+
+    expect(await listRecords(first.member)).toMatchObject([{ id: 'note-1' }]);
+  });
 });
 
 describe('a note that two phones have', () => {

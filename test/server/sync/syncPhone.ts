@@ -18,6 +18,8 @@ import type { TestServer } from '../rig/testServer';
 export class SyncPhone {
   readonly keyValueStore = new FakeKeyValueStore();
   clockOffsetMs = 0;
+  /** The limit of a proxy in front of the server. */
+  maxRequestLength = Infinity;
   scope = this.openScope();
 
   constructor(
@@ -51,6 +53,9 @@ export class SyncPhone {
   sync(collection: CollectionName = 'notes', onResponse?: () => unknown) {
     const client = createApiClient({ baseUrl: this.serverUrl });
     const request: ApiClient['request'] = async (...args) => {
+      if (JSON.stringify(args[1]).length > this.maxRequestLength) {
+        throw new ApiError('network_error', { status: 413 });
+      }
       const response = await client.request(...args);
       await onResponse?.();
       return response;
