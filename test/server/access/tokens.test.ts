@@ -2,7 +2,7 @@ import { accessRoutes } from '@stillpond/contract/routes/access';
 import { DAY_MS } from '@stillpond/server/platform/clock';
 import { expect, test } from 'vitest';
 
-import { joinAsGuest, signInAsStaff } from '../rig/callers';
+import { joinAsGuest, signInAsMember, signInAsStaff } from '../rig/callers';
 import { setUpServer } from '../rig/setUpServer';
 
 const server = await setUpServer();
@@ -12,6 +12,18 @@ test('an unknown token is refused as unauthenticated, not as revoked', async () 
   const response = await server.stranger.withToken('unknown').send(accessRoutes.getMe);
 
   expect(response).toMatchObject({ status: 401, errorCode: 'unauthenticated' });
+});
+
+test('simultaneous requests are each answered for their own token', async () => {
+  const members = await Promise.all(Array.from({ length: 8 }, () => signInAsMember(server)));
+  const clients = [server.stranger.withToken('unknown'), ...members];
+
+  const responses = await Promise.all(clients.map((client) => client.send(accessRoutes.getMe)));
+
+  expect(responses.map(({ body }) => body.member?.id)).toEqual([
+    undefined,
+    ...members.map(({ id }) => id),
+  ]);
 });
 
 test('neither the token nor the install id is stored', async () => {

@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { mediaRoutes } from '@stillpond/contract/routes/media';
 import { DAY_MS } from '@stillpond/server/platform/clock';
 import { describe, expect, test } from 'vitest';
@@ -33,6 +35,42 @@ describe('a file', () => {
 
     expect(response).toMatchObject({ status: 206, body: expectedBody });
     expect(response.headers.get('content-range')).toBe(expectedRange);
+  });
+
+  test.each(['bytes=0-1,8-9', 'seconds=0-1', 'nonsense'])(
+    'is served whole for %s',
+    async (range) => {
+      const response = await guest.send(mediaRoutes.getFile, { params, headers: { range } });
+
+      expect(response).toMatchObject({ status: 200, body: '0123456789' });
+    },
+  );
+
+  test('is served in a range too large to buffer', async () => {
+    const contents = randomBytes(600_000);
+    const { key } = await factory.createMediaFile(contents);
+    await factory.createTrack({ courseIds, audioKey: key });
+
+    const response = await guest.fetch(`/media/${key}`, { headers: { range: 'bytes=1000-' } });
+
+    expect(contents.subarray(1000).equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
+  });
+
+  test('gives its length in answer to HEAD', async () => {
+    const { headers } = await guest.fetch(`/media/${key}`, { method: 'HEAD' });
+
+    expect(headers.get('content-length')).toBe('10');
+  });
+
+  test('is not sent again to a client that has it', async () => {
+    const etag = (await guest.send(mediaRoutes.getFile, { params })).headers.get('etag')!;
+
+    const response = await guest.send(mediaRoutes.getFile, {
+      params,
+      headers: { 'if-none-match': etag },
+    });
+
+    expect(response.status).toBe(304);
   });
 
   test('has no range beyond its end', async () => {

@@ -7,6 +7,7 @@ import { createNotFoundError } from '../../platform/http/errorHandler';
 import { registerRoute, registerRouteWithAuthenticator } from '../../platform/http/registerRoute';
 import type { Server } from '../../platform/server';
 import type { Catalog } from '../content/catalog';
+import { sendMedia } from './sendMedia';
 import { createSignedLink, hasValidSignature } from './signedLinks';
 import { deleteUnusedMedia } from './sweep';
 
@@ -15,10 +16,7 @@ export function registerMediaRoutes(server: Server, catalog: Catalog): void {
     server,
     mediaRoutes.getFile,
     (request) => assertMayReadFile(server, catalog, request),
-    ({ params, reply }) =>
-      reply
-        .header('cache-control', 'private, max-age=86400, immutable')
-        .sendFile(params.key, server.media.directory),
+    ({ params, reply }) => sendMedia(reply, server.media, params.key),
   );
 
   registerRoute(server, mediaRoutes.createLink, async ({ caller, params }) => {

@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { CompiledQuery } from 'kysely';
 
 import { addMilliseconds, DAY_MS } from '../clock';
@@ -13,9 +14,9 @@ const RENEWAL_INTERVAL_MS = DAY_MS;
 type TokenOwner =
   { installId: string; codeId: string | null } | { installId: string | null; memberId: string };
 
-interface TokenRow {
-  token: (TokenCaller & { expiresAt: string }) | null;
-}
+type StoredToken = TokenCaller & { expiresAt: string };
+
+const tokenLoaders = new WeakMap<Database, DataLoader<string, StoredToken | null>>();
 
 /** Issues a guest's token for a `codeId`, or a member's for a `memberId`. */
 export async function issueToken(db: Database, owner: TokenOwner, now: Date): Promise<string> {
@@ -34,8 +35,7 @@ export async function findTokenCaller(
   token: string | null,
 ): Promise<TokenCaller | null> {
   if (token === null) return null;
-  const query = CompiledQuery.raw('select find_token($1) as token', [hashSecret(token)]);
-  const caller = (await db.executeQuery<TokenRow>(query)).rows[0]?.token;
+  const caller = await getTokenLoader(db).load(hashSecret(token));
   if (!caller) return null;
 
   const now = clock.now();
@@ -50,4 +50,27 @@ export async function findTokenCaller(
 
 export async function deleteExpiredTokens(db: Database, now: Date): Promise<void> {
   await db.deleteFrom('tokens').where('expiresAt', '<=', now).execute();
+}
+
+/**
+ * Requests that arrive in one turn of the event loop share a query. It starts after they have all
+ * arrived and nothing is cached, so none of them misses a revocation.
+ */
+function getTokenLoader(db: Database): DataLoader<string, StoredToken | null> {
+  let loader = tokenLoaders.get(db);
+  if (!loader) {
+    const options = { cache: false, batchScheduleFn: setImmediate };
+    loader = new DataLoader((tokenHashes) => selectTokens(db, tokenHashes), options);
+    tokenLoaders.set(db, loader);
+  }
+  return loader;
+}
+
+async function selectTokens(
+  db: Database,
+  tokenHashes: readonly string[],
+): Promise<(StoredToken | null)[]> {
+  const query = CompiledQuery.raw('select find_token(unnest($1::text[])) as token', [tokenHashes]);
+  const { rows } = await db.executeQuery<{ token: StoredToken | null }>(query);
+  return rows.map(({ token }) => token);
 }

@@ -27,6 +27,11 @@ export interface MediaFormat {
   durationSec?: number;
 }
 
+export function getContentType(key: string): string {
+  const entry = Object.entries(CONTENT_TYPES).find(([extension]) => key.endsWith(`.${extension}`));
+  return entry?.[1] ?? 'application/octet-stream';
+}
+
 /** Streams `source` to disk and stores it as `storeTemporaryFile` does. */
 export function storeMedia(
   context: Pick<Server, 'db' | 'media' | 'clock'>,
