@@ -1,1 +1,4 @@
-module.exports = require('@stillpond/app/react-native.config');
+// Autolinking evaluates this file as CommonJS, whatever the package's type.
+const { createAutolinkingConfig } = require('@stillpond/app/configs/native/autolinking');
+
+module.exports = createAutolinkingConfig(__dirname);

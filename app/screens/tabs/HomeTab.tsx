@@ -12,6 +12,7 @@ import { GroupNotices } from '../../components/tabs/home/GroupNotices';
 import { HomeHighlights } from '../../components/tabs/home/HomeHighlights';
 import { NextWeekBanner } from '../../components/tabs/home/NextWeekBanner';
 import { NoCourseState } from '../../components/tabs/home/NoCourseState';
+import { SignInExpiredBanner } from '../../components/tabs/home/SignInExpiredBanner';
 import { TodayChecklist } from '../../components/tabs/home/TodayChecklist';
 import { TodayHeading } from '../../components/tabs/home/TodayHeading';
 import { TodayPractices } from '../../components/tabs/home/TodayPractices';
@@ -49,10 +50,10 @@ export function HomeTab({ navigation }: HomeTabProps): ReactElement {
       <NextWeekBanner current={current} />
       <TodayHeading current={current} />
       <LoadGate status={status} retrying={isRefreshing} onRetry={refresh}>
-        <TodayPractices current={current} />
-        <GroupNotices />
+        <TodayPractices current={current} belowMainPractice={<GroupNotices />} />
         {current.position.phase === 'after' && <CourseEndCard course={current.course} />}
         <TodayChecklist current={current} />
+        <SignInExpiredBanner />
         <HomeHighlights current={current} />
       </LoadGate>
     </ScenePage>

@@ -10,6 +10,7 @@ import {
 } from '../../fakeServer/fixtures';
 import { pressControl } from '../rig/controls';
 import { actAndSettle, renderApp } from '../rig/renderApp';
+import { signInTestPhone } from '../rig/testPhone';
 
 function renderWithContent(content: Partial<ReturnType<typeof createContent>>, code?: string) {
   const server = createFakeServer();
@@ -126,6 +127,17 @@ describe('Home', () => {
       /Starting where you are/,
     );
     expect(screen.queryByRole('checkbox')).toBeNull();
+  });
+
+  it('tells a member that their sign-in has expired, and keeps their course', async () => {
+    const app = await renderApp();
+    await actAndSettle(() => signInTestPhone(app.phone));
+
+    app.server.callersByToken.clear();
+    await app.setAppState('active');
+
+    expect(await screen.findByText(/Your sign-in has ended/)).toBeVisible();
+    expect(listPracticeLabels()).toEqual(['Play Body scan, 30 min']);
   });
 
   it('refreshes when the connection returns', async () => {

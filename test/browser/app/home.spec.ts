@@ -53,7 +53,7 @@ test('a restart with no network reaches a full Home', async ({ phone }) => {
   await expect(phone.getByRole('progressbar')).toHaveCount(0);
 });
 
-test('a refresh that finds nothing new costs one request and under 1 KB', async ({
+test('a refresh that finds nothing new fetches no list, and under 1 KB', async ({
   backend,
   openPhone,
 }) => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRecords } from '../../../hooks/useRecords';
@@ -50,8 +50,14 @@ function PlannedPracticeCard({
   );
 }
 
+interface TodayPracticesProps {
+  current: CurrentCourse;
+  /** Drawn under the first card, where it is seen without scrolling. */
+  belowMainPractice: ReactNode;
+}
+
 /** The day's assignments, followed by the unfinished practice if it is not one of them. */
-export function TodayPractices({ current }: { current: CurrentCourse }): ReactElement {
+export function TodayPractices({ current, belowMainPractice }: TodayPracticesProps): ReactElement {
   const { t } = useTranslation('home');
   const startPractice = useStartPractice();
   const resumable = useResumablePractice();
@@ -62,17 +68,20 @@ export function TodayPractices({ current }: { current: CurrentCourse }): ReactEl
   const resumableIndex = plannedPractices.findIndex(
     ({ practice }) => resumable && isSamePractice(practice, resumable.practice),
   );
+  const [mainCard, ...otherCards] = plannedPractices.map((planned, index) => (
+    <PlannedPracticeCard
+      key={index}
+      planned={planned}
+      isMain={index === 0}
+      continueText={index === resumableIndex ? continueText : undefined}
+    />
+  ));
 
   return (
     <>
-      {plannedPractices.map((planned, index) => (
-        <PlannedPracticeCard
-          key={index}
-          planned={planned}
-          isMain={index === 0}
-          continueText={index === resumableIndex ? continueText : undefined}
-        />
-      ))}
+      {mainCard}
+      {belowMainPractice}
+      {otherCards}
       {resumable && resumableIndex === -1 && (
         <PracticeCard
           title={resumable.title}
