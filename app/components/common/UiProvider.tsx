@@ -31,8 +31,8 @@ function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <KeyboardProvider>{children}</KeyboardProvider>
       <ConfirmDialogHost />
+      <KeyboardProvider>{children}</KeyboardProvider>
       <ToastHost />
     </GestureHandlerRootView>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/spacing';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { Card } from './Card';
 
 interface TileCardProps {
@@ -13,15 +14,24 @@ interface TileCardProps {
 
 /** A pressable card with a square tile beside a few lines of text. */
 export function TileCard({ tile, onPress, children }: TileCardProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+
   return (
     <Card onPress={onPress} style={styles.card}>
       {tile}
-      <View style={styles.details}>{children}</View>
+      <View style={[styles.details, isTextLarge && styles.detailsBelowTile]}>{children}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
-  details: { flex: 1, gap: 2 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 10,
+  },
+  details: { flexGrow: 1, flexBasis: 0, gap: 2 },
+  detailsBelowTile: { flexBasis: '100%' },
 });

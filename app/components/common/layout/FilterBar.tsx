@@ -9,5 +9,10 @@ export function FilterBar({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { alignItems: 'flex-start', paddingHorizontal: spacing.page, paddingTop: spacing.md },
+  bar: {
+    alignItems: 'flex-start',
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
 });

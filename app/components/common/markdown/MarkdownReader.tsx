@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, View, type ViewStyle } from 'react-native';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import Markdown, { type RenderFunction, type RenderRules } from 'react-native-markdown-display';
 
 import { openLink } from '../../../services/linkService';
@@ -47,7 +47,7 @@ const rules: RenderRules = {
     <Touchable
       key={key}
       onPress={() => openLink(String(attributes.href))}
-      style={{ width: '100%' }}
+      style={linkStyles.blockLink}
     >
       {children}
     </Touchable>
@@ -66,3 +66,7 @@ export function MarkdownReader({ markdown }: { markdown: string }): ReactElement
     </Markdown>
   );
 }
+
+const linkStyles = StyleSheet.create({
+  blockLink: { width: '100%' },
+});

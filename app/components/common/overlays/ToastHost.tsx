@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { radius } from '../../../constants/radius';
-import { CONTROL_HEIGHT, spacing } from '../../../constants/spacing';
+import { spacing } from '../../../constants/spacing';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { Icon, type IconName } from '../icon/Icon';
 import { Text } from '../text/Text';
@@ -14,7 +14,7 @@ function ToastMessage({ icon, message }: { icon: IconName; message?: string }): 
   const styles = useStyles();
 
   return (
-    <Animated.View exiting={FadeOut} style={styles.toast}>
+    <Animated.View exiting={FadeOut} onTouchEnd={() => Toast.hide()} style={styles.toast}>
       <Icon name={icon} size={20} color="onInverse" />
       <Text role="alert" variant="smallStrong" color="onInverse" style={styles.message}>
         {message}
@@ -31,10 +31,10 @@ const toastConfig: ToastConfig = {
     isVisible && <ToastMessage icon="alert-circle" message={text1} />,
 };
 
-/** Shows toasts below the header, so that they cover neither its buttons nor the keyboard. */
+/** Shows toasts over the page's title, clear of the keyboard. A tap or a swipe dismisses one. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + CONTROL_HEIGHT + spacing.sm} />;
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
 }
 
 const useStyles = createStylesHook(({ colors }) =>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius } from '../../../constants/radius';
 import { createStylesHook } from '../../../hooks/createStylesHook';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { Icon, type IconName } from '../icon/Icon';
 import { Text } from '../text/Text';
 
@@ -21,10 +22,11 @@ export function RowContent({
   destructive,
 }: RowContentProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <>
-      {icon && (
+      {icon && !isTextLarge && (
         <View style={[styles.iconTile, destructive && styles.destructiveTile]}>
           <Icon name={icon} size={20} color={destructive ? 'danger' : 'accentText'} />
         </View>
