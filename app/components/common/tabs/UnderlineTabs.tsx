@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/spacing';
 import { createStylesHook } from '../../../hooks/createStylesHook';
@@ -7,7 +7,7 @@ import type { SingleChoiceProps } from '../../../types/choice';
 import { Touchable } from '../buttons/Touchable';
 import { Text } from '../text/Text';
 
-/** The tabs share the width, and scroll sideways when large text does not fit. */
+/** The tabs share the width, and wrap when large text does not fit. */
 export function UnderlineTabs<Value>({
   label,
   options,
@@ -17,16 +17,7 @@ export function UnderlineTabs<Value>({
   const styles = useStyles();
 
   return (
-    <ScrollView
-      role="tablist"
-      aria-label={label}
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    >
+    <View role="tablist" aria-label={label} style={styles.list}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -43,18 +34,17 @@ export function UnderlineTabs<Value>({
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) =>
   StyleSheet.create({
-    list: { flexGrow: 0, flexShrink: 0 },
-    content: { flexGrow: 1 },
+    list: { flexDirection: 'row', flexWrap: 'wrap' },
     tab: {
       flexGrow: 1,
       alignItems: 'center',
-      paddingHorizontal: spacing.lg,
+      paddingHorizontal: spacing.sm,
       paddingVertical: spacing.md,
       borderBottomWidth: 1,
       borderBottomColor: colors.hairline,
