@@ -1,10 +1,11 @@
+import type { NoteTarget, RunWeek } from '../journal';
 import type { ParamList } from './paramList';
 
 export type JournalRoutes = ParamList<{
-  NoteEditor:
-    | { noteId?: string; sessionId?: string; worksheet?: { courseId: string; week: number } }
-    | undefined;
-  ReviewForm: { week?: number } | undefined;
+  NoteEditor: NoteTarget | undefined;
+  /** Defaults to the current week of the current run. */
+  ReviewForm: Partial<RunWeek> | undefined;
   Notes: undefined;
+  JournalConflicts: undefined;
   JournalData: undefined;
 }>;

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ImportResult } from '../../../../stores/journal/journalTransfer';
+import { Banner } from '../../../common/banner/Banner';
+
+export function ImportResultBanner({ result }: { result: ImportResult }): ReactElement {
+  const { t } = useTranslation('journal');
+
+  if ('problem' in result) {
+    return (
+      <Banner
+        tone="error"
+        title={t('data.importFailed')}
+        message={t(`data.problems.${result.problem}`)}
+      />
+    );
+  }
+
+  const counts = [...result.changeCounts]
+    .filter(([, count]) => count > 0)
+    .map(([collection, count]) => t(`data.counts.${collection}`, { count }))
+    .reverse();
+  if (counts.length === 0) {
+    return <Banner announce message={t('data.importedNothing')} />;
+  }
+  return (
+    <Banner
+      announce
+      tone="accent"
+      icon="checkmark-circle"
+      title={t('data.imported')}
+      message={t('data.importedCounts', { counts: counts.join(', ') })}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Note } from '@stillpond/contract/records/personal';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../../constants/spacing';
+import { useNoteSearch } from '../../../../hooks/journal/useNoteSearch';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
+import { useAsyncAction } from '../../../../hooks/useAsyncAction';
+import { useRecords } from '../../../../hooks/useRecords';
+import { noteStore } from '../../../../stores/recordStores';
+import { selectIsSignedIn, useSessionStore } from '../../../../stores/sessionStore';
+import { syncRecords } from '../../../../stores/syncStore';
+import { sortNotes } from '../../../../utils/journal/notes';
+import { SearchField } from '../../../common/fields/SearchField';
+import { PageList } from '../../../common/layout/PageList';
+import { EmptyState } from '../../../common/states/EmptyState';
+import { LoadGate } from '../../../common/states/LoadGate';
+import { IconLabel } from '../../../common/text/IconLabel';
+import { BackupStatus } from '../BackupStatus';
+import { ConflictNotice } from '../conflicts/ConflictNotice';
+import { NoteDrafts } from './NoteDrafts';
+import { NoteRow } from './NoteRow';
+import { WeekStrip } from './WeekStrip';
+
+function renderNote({ item }: { item: Note }): ReactElement {
+  return <NoteRow noteId={item.id} note={item} />;
+}
+
+function NoNotesState({ isSearching }: { isSearching: boolean }): ReactElement {
+  const { t } = useTranslation('journal');
+  const navigation = useNavigation();
+
+  return isSearching ? (
+    <EmptyState icon="search" title={t('notes.noMatches')} message={t('notes.noMatchesMessage')} />
+  ) : (
+    <EmptyState
+      icon="pencil"
+      title={t('notes.empty')}
+      action={{ label: t('notes.write'), onPress: () => navigation.navigate('NoteEditor') }}
+    />
+  );
+}
+
+function NoteListFooter(): ReactElement {
+  const { t } = useTranslation('journal');
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.footer}>
+      <View style={styles.privacy}>
+        <IconLabel icon="lock-closed" label={t('notes.privacy')} />
+      </View>
+      <BackupStatus onExport={() => navigation.navigate('JournalData')} />
+    </View>
+  );
+}
+
+export function NoteList(): ReactElement {
+  const { t } = useTranslation('journal');
+  const { records, status, retry } = useRecords(noteStore);
+  const notes = useMemo(() => sortNotes(records), [records]);
+  const [query, setQuery] = useState('');
+  const matches = useNoteSearch(notes, query);
+  const isSignedIn = useSessionStore(selectIsSignedIn);
+  const sync = useAsyncAction('syncRecords', () => syncRecords());
+  useAnnouncement(matches ? t('notes.matchCount', { count: matches.length }) : undefined);
+
+  const header = (
+    <View style={styles.header}>
+      <WeekStrip notes={notes} />
+      {(notes.length > 0 || query !== '') && (
+        <SearchField label={t('notes.search')} value={query} onChangeText={setQuery} />
+      )}
+      <ConflictNotice store={noteStore} />
+      <NoteDrafts query={query} />
+    </View>
+  );
+
+  return (
+    <LoadGate status={status} onRetry={retry}>
+      <PageList
+        data={matches ?? notes}
+        keyExtractor={(note) => note.id}
+        renderItem={renderNote}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<NoNotesState isSearching={matches !== null} />}
+        ListFooterComponent={NoteListFooter}
+        onRefresh={isSignedIn ? sync.run : undefined}
+        refreshing={sync.isRunning}
+      />
+    </LoadGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.lg },
+  privacy: { alignItems: 'center' },
+});
