@@ -68,6 +68,8 @@ export interface DeviceLock {
   isAvailable: () => Promise<boolean>;
   /** Resolves to false when the person cancels or fails. */
   requestUnlock: (promptMessage: string) => Promise<boolean>;
+  /** Hides the app's screen in the app switcher. On Android this also blocks screenshots. */
+  setPreviewHidden: (isHidden: boolean) => Promise<void>;
 }
 
 /** Has no field for a message, because an error's message can quote what a person typed. */

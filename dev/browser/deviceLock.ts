@@ -4,4 +4,5 @@ import type { DeviceLock } from '@stillpond/app/types/device';
 export const deviceLock: DeviceLock = {
   isAvailable: () => Promise.resolve(true),
   requestUnlock: (promptMessage) => Promise.resolve(window.confirm(promptMessage)),
+  setPreviewHidden: () => Promise.resolve(),
 };

@@ -1,3 +1,4 @@
+import { renderAccountLockLayout } from '../../components/tabs/journal/lock/lockLayouts';
 import { AccountScreen } from '../../screens/subpages/account/AccountScreen';
 import { ChangeNameScreen } from '../../screens/subpages/account/ChangeNameScreen';
 import { ChangePasswordScreen } from '../../screens/subpages/account/ChangePasswordScreen';
@@ -9,8 +10,10 @@ import { RootStack, type ScreenGroup } from '../RootStack';
 export const accountScreens: ScreenGroup = {
   open: (
     <>
-      <RootStack.Screen name="Register" component={RegisterScreen} />
+      <RootStack.Group screenLayout={renderAccountLockLayout}>
+<RootStack.Screen name="Register" component={RegisterScreen} />
       <RootStack.Screen name="SignIn" component={SignInScreen} />
+</RootStack.Group>
       <RootStack.Screen name="Account" component={AccountScreen} />
       <RootStack.Screen name="ChangeName" component={ChangeNameScreen} />
       <RootStack.Screen name="ChangePassword" component={ChangePasswordScreen} />

@@ -81,12 +81,17 @@ export class FakeDeviceLock implements DeviceLock {
   hasPasscode = true;
   acceptsUnlock = true;
   promptCount = 0;
+  isPreviewHidden = false;
 
   isAvailable = async () => this.hasPasscode;
 
   requestUnlock = async () => {
     this.promptCount += 1;
-    return this.acceptsUnlock;
+    return this.hasPasscode && this.acceptsUnlock;
+  };
+
+  setPreviewHidden = async (isHidden: boolean) => {
+    this.isPreviewHidden = isHidden;
   };
 }
 
