@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { ErrorAlert } from './ErrorAlert';
 
-interface ConfirmDialogProps {
+export interface ConfirmDialogProps {
   title: string;
   /** Without it, the dialog only informs. */
   confirmLabel?: string;

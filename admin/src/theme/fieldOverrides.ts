@@ -14,7 +14,7 @@ export function createFieldOverrides(colors: Colors): ThemeOptions['components']
   return {
     MuiTextField: { defaultProps: fieldProps },
     MuiFormControl: { defaultProps: fieldProps },
-    MuiAutocomplete: { defaultProps: { fullWidth: true } },
+    MuiAutocomplete: { defaultProps: { fullWidth: true, slotProps: { paper: { elevation: 8 } } } },
     MuiFormLabel: {
       styleOverrides: {
         root: { marginBottom: 6, color: colors.text, fontSize: '0.875rem', fontWeight: 600 },

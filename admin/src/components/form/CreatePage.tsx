@@ -1,9 +1,9 @@
 import type { AdminRecord } from '@stillpond/contract/routes/admin/resource';
 import type { ReactElement, ReactNode } from 'react';
-import { useDataProvider } from 'react-admin';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { dataProvider } from '../../api/dataProvider';
 import { Page } from '../Page';
 import { useResourceName } from '../useResourceName';
 import { PageForm } from './PageForm';
@@ -31,7 +31,6 @@ export function CreatePage({
   ...formProps
 }: CreatePageProps): ReactElement {
   const resource = useResourceName();
-  const dataProvider = useDataProvider();
   const finishEditing = useFinishEditing();
   const listPath = `/${resource}`;
 

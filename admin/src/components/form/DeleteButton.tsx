@@ -4,9 +4,9 @@ import { ADMIN_API_PATH } from '@stillpond/contract/routes/admin/list';
 import type { Usage } from '@stillpond/contract/routes/admin/resource';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { useDataProvider } from 'react-admin';
 import { Link as RouterLink } from 'react-router';
 
+import { dataProvider } from '../../api/dataProvider';
 import { sendHttpRequest } from '../../api/http';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { QueryResult } from '../QueryResult';
@@ -41,7 +41,6 @@ function DeleteDialog({
   onClose,
 }: DeleteButtonProps & { onClose: () => void }): ReactElement {
   const resource = useResourceName();
-  const dataProvider = useDataProvider();
   const finishEditing = useFinishEditing();
   const url = `${ADMIN_API_PATH}/${resource}/${id}/usages`;
   const usages = useQuery({

@@ -1,9 +1,10 @@
 import type { AdminRecord } from '@stillpond/contract/routes/admin/resource';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { RecordContextProvider, useDataProvider } from 'react-admin';
+import { RecordContextProvider } from 'react-admin';
 import { useParams } from 'react-router';
 
+import { dataProvider } from '../../api/dataProvider';
 import { Page } from '../Page';
 import { QueryResult } from '../QueryResult';
 import { useResourceName } from '../useResourceName';
@@ -39,7 +40,6 @@ export function EditPage<Item extends AdminRecord>({
 }: EditPageProps<Item>): ReactElement {
   const resource = useResourceName();
   const { id = '' } = useParams();
-  const dataProvider = useDataProvider();
   const finishEditing = useFinishEditing();
   const backLink = { to: `/${resource}`, label: listLabel };
 

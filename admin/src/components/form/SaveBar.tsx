@@ -1,4 +1,4 @@
-import { Card, Stack, Typography } from '@mui/material';
+import { Box, Card, Stack, Typography } from '@mui/material';
 import { PUBLISH_NOW } from '@stillpond/contract/routes/admin/publishing';
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -27,15 +27,15 @@ export function SaveBar({ saveLabel, secondaryActions }: SaveBarProps): ReactEle
         boxShadow: '0 4px 20px rgb(0 0 0 / 12%)',
       }}
     >
-      <Stack spacing={1.5}>
-        <SubmitError />
-        <Stack direction="row" spacing={1.5} sx={{ flexWrap: 'wrap', alignItems: 'center' }}>
-          {secondaryActions}
-          <Typography variant="caption" color="textSecondary" sx={{ ml: 'auto' }}>
-            {hasUnsavedChanges && 'Not saved yet'}
-          </Typography>
-          <SubmitButton label={saveLabel ?? getSaveLabel(publishedAt)} />
-        </Stack>
+      <Stack direction="row" spacing={1.5} sx={{ alignItems: 'center' }}>
+        {secondaryActions}
+        <Box sx={{ flex: 1 }}>
+          <SubmitError />
+        </Box>
+        <Typography variant="caption" color="textSecondary">
+          {hasUnsavedChanges && 'Not saved yet'}
+        </Typography>
+        <SubmitButton label={saveLabel ?? getSaveLabel(publishedAt)} />
       </Stack>
       {hasUnsavedChanges && <UnsavedWorkGuard />}
     </Card>

@@ -2,7 +2,7 @@ import { Alert, Button } from '@mui/material';
 import type { AdminTrack } from '@stillpond/contract/routes/admin/tracks';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmButton } from '../../components/ConfirmButton';
 import { Page } from '../../components/Page';
 import type { StoredDraft } from './draftStorage';
 import { FinishForm } from './FinishForm';
@@ -55,7 +55,17 @@ export function Recorder({
       subtitle="Every take is kept in this browser, so you can stop and carry on another day."
       actions={
         <>
-          <StartAgainButton onConfirm={discardDraft} />
+          <ConfirmButton
+            label="Start again"
+            title="Start again?"
+            confirmLabel="Delete my takes"
+            cancelLabel="Keep them"
+            isDestructive
+            onConfirm={discardDraft}
+          >
+            Your takes, and any words that you changed here, will be deleted from this browser.
+            Nothing in the app changes.
+          </ConfirmButton>
           <Button variant="outlined" onClick={() => setIsEditingScript(true)}>
             Change the words
           </Button>
@@ -73,33 +83,5 @@ export function Recorder({
         <FinishForm track={track} draftId={draftId} script={script} steps={steps} />
       )}
     </Page>
-  );
-}
-
-function StartAgainButton({ onConfirm }: { onConfirm: () => Promise<void> }): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  async function confirmAndClose(): Promise<void> {
-    await onConfirm();
-    setIsConfirming(false);
-  }
-
-  return (
-    <>
-      <Button onClick={() => setIsConfirming(true)}>Start again</Button>
-      {isConfirming && (
-        <ConfirmDialog
-          title="Start again?"
-          confirmLabel="Delete my takes"
-          cancelLabel="Keep them"
-          isDestructive
-          onConfirm={confirmAndClose}
-          onClose={() => setIsConfirming(false)}
-        >
-          Your takes, and any words that you changed here, will be deleted from this browser.
-          Nothing in the app changes.
-        </ConfirmDialog>
-      )}
-    </>
   );
 }

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
-import { useDataProvider } from 'react-admin';
 import type { FieldValues } from 'react-hook-form';
 import { z } from 'zod';
 
+import { dataProvider } from '../../api/dataProvider';
 import { PageForm } from '../../components/form/PageForm';
 import { useFinishEditing } from '../../components/form/useFinishEditing';
 import { Page } from '../../components/Page';
@@ -33,7 +33,6 @@ export function BatchUploadPage({
 }: BatchUploadPageProps): ReactElement {
   const { itemName } = listProps;
   const resource = useResourceName();
-  const dataProvider = useDataProvider();
   const finishEditing = useFinishEditing();
   // A retry after a partial failure skips the files that already have a record.
   const savedKeysRef = useRef(new Set<string>());

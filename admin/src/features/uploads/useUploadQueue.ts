@@ -40,8 +40,6 @@ export function useUploadQueue(
 
   const { mutate: startTask } = useMutation({
     mutationKey: UPLOAD_MUTATION_KEY,
-    // Mutations that share a scope run serially.
-    scope: { id: 'upload' },
     mutationFn: ({ id, file, abortController }: UploadTask) =>
       uploadFile(kind, file, {
         signal: abortController.signal,

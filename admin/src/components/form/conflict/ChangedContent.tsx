@@ -26,7 +26,7 @@ export function ChangedContent({
         key={index}
         component="mark"
         ref={index === firstChangedIndex ? scrollToMark : undefined}
-        sx={{ bgcolor: 'role.stone', color: 'role.onAccent' }}
+        sx={{ scrollMarginBlock: 24, bgcolor: 'role.stone', color: 'role.onAccent' }}
       >
         {`${line}\n`}
       </Box>

@@ -32,6 +32,7 @@ export function ConflictChoice({
       <RadioGroup
         aria-labelledby={labelId}
         value={value}
+        sx={{ flexWrap: 'nowrap' }}
         onChange={(_event, choice) => onChange(choice as Resolution)}
       >
         <FieldRow>

@@ -1,28 +1,36 @@
-import { Stack } from '@mui/material';
+import { Button } from '@mui/material';
 import type { AdminCourse } from '@stillpond/contract/routes/admin/courses';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
+import { Link } from 'react-router';
 
 import { Badge } from '../../../components/Badge';
-import { ListPage } from '../../../components/list/ListPage';
+import { ListCard } from '../../../components/list/ListCard';
 import { RecordLink } from '../../../components/list/RecordLink';
 import { SearchFilter } from '../../../components/list/SearchFilter';
+import { Page } from '../../../components/Page';
 import { StarterLibraryCard } from '../starter/StarterLibraryCard';
 
 const Column = DataTable.Col<AdminCourse>;
 
 export function CourseListPage(): ReactElement {
   return (
-    <Stack spacing={2.25}>
-      <ListPage
-        title="Courses and weeks"
-        subtitle="Each week’s theme, daily practice and worksheet"
-        createLabel="New course"
+    <Page
+      title="Courses and weeks"
+      subtitle="Each week’s theme, daily practice and worksheet"
+      actions={
+        <Button component={Link} to="/courses/create" variant="contained">
+          New course
+        </Button>
+      }
+    >
+      <StarterLibraryCard />
+      <ListCard
         sort={{ field: 'order', order: 'ASC' }}
         filters={<SearchFilter label="Search courses" />}
         empty={{
           title: 'No courses yet',
-          message: 'Plan a course of your own, or begin with the starter library below.',
+          message: 'Import the starter library, or plan a course of your own.',
         }}
       >
         <DataTable bulkActionButtons={false}>
@@ -44,9 +52,8 @@ export function CourseListPage(): ReactElement {
           <Column label="Plan" render={(course) => <PlanBadge course={course} />} />
           <Column source="order" label="Position" />
         </DataTable>
-      </ListPage>
-      <StarterLibraryCard />
-    </Stack>
+      </ListCard>
+    </Page>
   );
 }
 

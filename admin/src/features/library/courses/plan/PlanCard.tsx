@@ -14,20 +14,28 @@ import { WeekTabs } from './WeekTabs';
 /** Edits the form's `plan`, one week at a time. The `week` search parameter picks the first. */
 export function PlanCard(): ReactElement {
   const { value: plan, onChange } = useController<Course, 'plan'>({ name: 'plan' }).field;
-  const planErrors = useFormState<Course>().errors.plan;
+  const { errors, submitCount } = useFormState<Course>();
   const weekCount = Math.max(useWatch<Course, 'weeks'>({ name: 'weeks' }), plan.length);
   const tracksQuery = useTracks();
   const [searchParams] = useSearchParams();
   const [requestedIndex, setRequestedIndex] = useState((Number(searchParams.get('week')) || 1) - 1);
   const index = clamp(requestedIndex, 0, weekCount - 1);
   const week = plan[index];
+  const invalidIndexes = [...plan.keys()].filter((weekIndex) => errors.plan?.[weekIndex]);
+
+  // A failed submit opens the first invalid week.
+  const [handledSubmitCount, setHandledSubmitCount] = useState(submitCount);
+  if (submitCount !== handledSubmitCount) {
+    setHandledSubmitCount(submitCount);
+    setRequestedIndex(invalidIndexes[0] ?? index);
+  }
 
   return (
     <Card component="section">
       <WeekTabs
         weekCount={weekCount}
         plannedCount={plan.length}
-        hasError={(weekIndex) => planErrors?.[weekIndex] !== undefined}
+        hasError={(weekIndex) => invalidIndexes.includes(weekIndex)}
         selectedIndex={index}
         onSelect={setRequestedIndex}
       />

@@ -1,8 +1,9 @@
-import { Button, FormHelperText, Stack, TextField, Typography } from '@mui/material';
+import { FormHelperText, Stack, TextField, Typography } from '@mui/material';
 import type { CourseWeek } from '@stillpond/contract/records/course';
 import type { AdminTrack } from '@stillpond/contract/routes/admin/tracks';
 import type { ReactElement } from 'react';
 
+import { ConfirmButton } from '../../../../components/ConfirmButton';
 import { ListEditor } from '../../../../components/form/ListEditor';
 import { useErrorProps } from '../../../../components/form/useErrorProps';
 import { AssignmentEditor } from './AssignmentEditor';
@@ -39,9 +40,17 @@ export function WeekEditor({
         >
           <Typography variant="h2">Week {index + 1}</Typography>
           {onRemove && (
-            <Button size="small" color="error" onClick={onRemove}>
-              Remove this week
-            </Button>
+            <ConfirmButton
+              label="Remove this week"
+              buttonProps={{ size: 'small', color: 'error' }}
+              title={`Remove week ${index + 1}?`}
+              confirmLabel="Remove it"
+              cancelLabel="Keep it"
+              isDestructive
+              onConfirm={onRemove}
+            >
+              Its theme, practices and worksheet will leave the plan when you save.
+            </ConfirmButton>
           )}
         </Stack>
         <TextField
