@@ -6,11 +6,11 @@ import { useAllRecords } from '../../../api/useAllRecords';
 import type { Choice } from '../../../components/choices';
 
 const CATEGORY_NAMES: Record<(typeof RESOURCE_CATEGORIES)[number], string> = {
-  social: 'Our group',
+  social: 'On social networks',
   community: 'Communities',
   website: 'Websites',
   app: 'Apps',
-  other: 'Other',
+  other: 'More to explore',
 };
 
 export function getCategoryName(category: string): string {

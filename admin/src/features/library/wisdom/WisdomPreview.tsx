@@ -11,7 +11,13 @@ export function WisdomPreview(): ReactElement {
   const { type, text, imageKey, attribution } = useWatch<WisdomItem>();
   return (
     <PhonePreview label="the card" height={420}>
-      <Box sx={{ overflow: 'hidden', borderRadius: RADIUS.card, bgcolor: 'role.page' }}>
+      <Box
+        sx={{
+          overflow: 'hidden',
+          borderRadius: RADIUS.card,
+          bgcolor: type === 'quote' ? 'role.softAccent' : 'role.page',
+        }}
+      >
         {type === 'photo' && imageKey && (
           <Box
             component="img"

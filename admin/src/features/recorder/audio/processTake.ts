@@ -9,8 +9,8 @@ const FADE_SAMPLES = SAMPLE_RATE / 20;
 const MIN_AUDIBLE_LEVEL = 0.002;
 /** A window holds speech if it is within 20 dB of the loudest one. */
 const SPEECH_LEVEL_RATIO = 0.1;
-/** -19 dBFS, which for speech is close to the starter library's -19 LUFS. */
-const TARGET_SPEECH_LEVEL = 0.112;
+/** -17.5 dBFS, which for speech is close to the starter library's -19 LUFS. */
+const TARGET_SPEECH_LEVEL = 0.133;
 const MAX_PEAK = 0.9;
 
 /**

@@ -1,0 +1,33 @@
+import { expect, type Page } from '@playwright/test';
+
+import { readFixture } from '../../server/uploads/files';
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getTextbox(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export async function chooseOption(page: Page, label: string, option: string) {
+  await page.getByRole('combobox', { name: new RegExp(`^${label}`) }).click();
+  await page.getByRole('option', { name: option }).click();
+}
+
+export function uploadFixtures(page: Page, names: string[]) {
+  const mimeType = 'application/octet-stream';
+  const files = names.map((name) => ({ name, mimeType, buffer: readFixture(name) }));
+  return page.locator('input[type=file]').setInputFiles(files);
+}
+
+export async function enterScript(page: Page, script: string) {
+  await getTextbox(page, 'Script').fill(script);
+  await getButton(page, 'Go on to recording').click();
+}
+
+/** Chromium's fake microphone beeps twice a second, so a take of over a second is never silent. */
+export async function stopAfterBeep(page: Page) {
+  await expect(page.getByText(/^Recording · ([2-9]|\d\d+) sec$/)).toBeVisible();
+  await getButton(page, 'Stop and keep').click();
+}

@@ -1,0 +1,98 @@
+import type { Page } from '@playwright/test';
+import { readingRoutes } from '@stillpond/contract/routes/admin/readings';
+import { upsertOwner } from '@stillpond/server/features/staff/accounts';
+
+import { signInAsStaff } from '../../server/rig/callers';
+import type { TestServer } from '../../server/rig/testServer';
+import { expect, test as baseTest } from '../rig/fixtures';
+import { getButton, getTextbox } from './actions';
+
+const test = baseTest.extend<{ editPage: Page }>({
+  /** The edit page of the only reading on `emptyBackend`. */
+  async editPage({ emptyBackend: server, openConsole }, use) {
+    const { id, bodyMarkdown } = await server.factory.createReading();
+    const page = await openConsole({ server });
+    await page.goto(`/admin/#/readings/${id}`);
+    await expect(page.getByRole('region', { name: 'Phone preview' })).toContainText(bodyMarkdown);
+    await expect(page.getByRole('checkbox')).toBeChecked();
+    await expect(getButton(page, 'Open'), 'the topic suggestions').toBeVisible();
+    await use(page);
+  },
+});
+
+function fetchReading({ db }: TestServer) {
+  return db.selectFrom('readings').selectAll().executeTakeFirstOrThrow();
+}
+
+async function editAsColleague(server: TestServer, body: object) {
+  const { id } = await fetchReading(server);
+  await (await signInAsStaff(server)).call(readingRoutes.update, { params: { id }, body });
+}
+
+test('the toolbar formats the selection, and the preview follows', async ({ editPage }) => {
+  await getTextbox(editPage, 'Text').fill('Go <i>gently</i>');
+  await getTextbox(editPage, 'Text').selectText();
+
+  await getButton(editPage, 'Bold').click();
+
+  const preview = editPage.getByRole('region', { name: 'Phone preview' });
+  await expect(preview.getByRole('strong')).toHaveText('Go <i>gently</i>');
+});
+
+test('leaving unsaved work asks first', async ({ editPage }) => {
+  await getTextbox(editPage, 'Text').fill('Half a thought');
+
+  await editPage.getByRole('link', { name: 'Sign out' }).click();
+  await getButton(editPage, 'Keep editing').click();
+
+  await expect(getTextbox(editPage, 'Text')).toHaveValue('Half a thought');
+});
+
+test('a save that fails offline can be repeated', async ({ editPage, emptyBackend }) => {
+  await getTextbox(editPage, 'Text').fill('Written offline');
+  await editPage.context().setOffline(true);
+  await getButton(editPage, 'Save').click();
+  await expect(editPage.getByText('We could not reach the server')).toBeVisible();
+
+  await editPage.context().setOffline(false);
+  await getButton(editPage, 'Save').click();
+
+  await expect
+    .poll(() => fetchReading(emptyBackend))
+    .toMatchObject({ bodyMarkdown: 'Written offline' });
+});
+
+test('two people who edit one reading lose nothing', async ({ editPage, emptyBackend }) => {
+  await getTextbox(editPage, 'Text').fill('My text');
+  await editAsColleague(emptyBackend, { title: 'Their title', bodyMarkdown: 'Their text' });
+
+  await getButton(editPage, 'Save').click();
+  await editPage.getByRole('radio', { name: 'Keep both' }).check();
+  await getButton(editPage, 'Save these choices').click();
+
+  await expect
+    .poll(() => fetchReading(emptyBackend))
+    .toMatchObject({ title: 'Their title', bodyMarkdown: 'My text\n\nTheir text' });
+});
+
+test('a save with an expired session finishes after signing in', async ({
+  editPage,
+  emptyBackend,
+}) => {
+  const { email } = await emptyBackend.db
+    .selectFrom('staff')
+    .select('email')
+    .executeTakeFirstOrThrow();
+  const password = 'heron among the reeds';
+  await getTextbox(editPage, 'Text').fill('Typed before the session ended');
+  await upsertOwner(emptyBackend.db, { email, password });
+  await emptyBackend.db.deleteFrom('staffSessions').execute();
+
+  await getButton(editPage, 'Save').click();
+  await editPage.getByLabel('Password', { exact: true }).fill(password);
+  await getButton(editPage, 'Sign in').click();
+
+  await expect
+    .poll(() => fetchReading(emptyBackend))
+    .toMatchObject({ bodyMarkdown: 'Typed before the session ended' });
+});
