@@ -31,6 +31,7 @@ export default defineConfig({
           isolate: false,
         },
       },
+      { extends: true, test: { name: 'release', include: ['test/release/**/*.test.ts'] } },
     ],
   },
 });
