@@ -1,7 +1,7 @@
 import { OBSTACLES } from '@stillpond/contract/records/personal';
 import { overviewRoutes } from '@stillpond/contract/routes/admin/overview';
 import { reviewRoutes, type SharedReview } from '@stillpond/contract/routes/reviews';
-import { admitInstall } from '@stillpond/server/features/access/admissions';
+import { admitInstall, moveMemberToCode } from '@stillpond/server/features/access/admissions';
 import { deleteExpiredSharers } from '@stillpond/server/features/reviews/shares';
 import { issueToken } from '@stillpond/server/platform/auth/tokens';
 import { DAY_MS } from '@stillpond/server/platform/clock';
@@ -99,6 +99,15 @@ test("a member's second phone replaces the share that they made as a guest", asy
   await signInOnInstall(member, guest!.installId);
   const secondPhone = await signInOnInstall(member, 'second phone');
   expect(await group.share(secondPhone)).toBe('pending');
+});
+
+test('a share can be withdrawn after moving to another code', async () => {
+  const group = await createSharingGroup();
+  const member = await signInAsMember(server, { codeId: group.code.id });
+  await group.share(member);
+  await moveMemberToCode(server.db, member.id, (await server.factory.createCode()).id);
+  await group.withdraw(member);
+  expect(await listRows('pendingShares', group.id)).toEqual([]);
 });
 
 test('deleting an account withdraws its pending share', async () => {

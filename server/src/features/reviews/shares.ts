@@ -19,14 +19,15 @@ interface ShareContext {
 
 export async function shareReview(
   context: ShareContext & { now: Date },
-  { courseId, week, daysPractised, ease, obstacles }: SharedReview,
+  review: SharedReview,
 ): Promise<ShareStatus> {
   const { db, sharer, now } = context;
+  const { courseId, week, daysPractised, ease, obstacles } = review;
   const group = await lockGroup(context, courseId);
   if (!group || group.startDate < getRetentionStartDate(now)) return 'notShared';
 
   const key = { groupId: group.id, week };
-  await deletePendingShare(context, key);
+  await deletePendingShares(context, review);
   if (await claimCountedShare(context, key)) return 'counted';
 
   await db
@@ -39,13 +40,12 @@ export async function shareReview(
 
 export async function withdrawReview(
   context: ShareContext,
-  { courseId, week }: ReviewKey,
+  review: ReviewKey,
 ): Promise<ShareStatus> {
-  const group = await lockGroup(context, courseId);
+  const group = await lockGroup(context, review.courseId);
+  await deletePendingShares(context, review);
   if (!group) return 'notShared';
-
-  const key = { groupId: group.id, week };
-  await deletePendingShare(context, key);
+  const key = { groupId: group.id, week: review.week };
   return (await claimCountedShare(context, key)) ? 'counted' : 'notShared';
 }
 
@@ -77,15 +77,15 @@ function lockGroup(
     .executeTakeFirst();
 }
 
-interface GroupWeek {
-  groupId: string;
-  week: number;
-}
-
-async function deletePendingShare({ db, sharer }: ShareContext, key: GroupWeek): Promise<void> {
+/** Covers every group of the course, because the sharer may have changed code since sharing. */
+async function deletePendingShares(
+  { db, sharer }: ShareContext,
+  { courseId, week }: ReviewKey,
+): Promise<void> {
   await db
     .deleteFrom('pendingShares')
-    .where((eb) => eb.and(key))
+    .where('groupId', 'in', db.selectFrom('groups').select('id').where('courseId', '=', courseId))
+    .where('week', '=', week)
     .where(matchSharer(sharer))
     .execute();
 }
@@ -94,7 +94,10 @@ async function deletePendingShare({ db, sharer }: ShareContext, key: GroupWeek):
  * Returns whether the sharer is already in a batch. A member takes over the row that they left as
  * a guest, so that it still matches after they sign out of that install.
  */
-async function claimCountedShare({ db, sharer }: ShareContext, key: GroupWeek): Promise<boolean> {
+async function claimCountedShare(
+  { db, sharer }: ShareContext,
+  key: { groupId: string; week: number },
+): Promise<boolean> {
   const { numUpdatedRows } = await db
     .updateTable('countedSharers')
     .set((eb) => ({ memberId: eb.fn.coalesce('memberId', eb.val(sharer.memberId)) }))
