@@ -1,5 +1,6 @@
-import { Dialog, DialogContent, DialogTitle, Typography } from '@mui/material';
+import { Button, Dialog, DialogContent, DialogTitle, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
+import { Link } from 'react-router';
 
 import { useSessionStore } from '../../api/sessionStore';
 import { signIn } from './authProvider';
@@ -18,6 +19,9 @@ export function SessionExpiredDialog(): ReactElement {
           You have been signed out. Your work is still here, and will carry on where it stopped.
         </Typography>
         <LoginForm email={identity?.email} onSubmit={signIn} />
+        <Button component={Link} to="/password" target="_blank" fullWidth sx={{ mt: 1 }}>
+          Forgotten your password?
+        </Button>
       </DialogContent>
     </Dialog>
   );

@@ -20,7 +20,7 @@ export function SharedReviews({ group }: { group: AdminGroup }): ReactElement {
           <CardColumns>
             <SectionCard
               title="Days practised each week"
-              description="Group average from shared reviews. Updated each time five more people share."
+              description="Group average from shared reviews, counted five people at a time."
             >
               <DaysChart
                 weeks={group.weeks}

@@ -58,7 +58,7 @@ function renderCode(code: string | null): Html {
     </a>
     <div class="card" style="text-align: center">
       <p class="muted" style="margin-bottom: 0">If nothing opens, enter this code in the app</p>
-      <p style="margin-top: 0; font-size: 1.75rem; letter-spacing: 0.08em; user-select: all">
+      <p style="margin: 0 0 12px; font-size: 1.75rem; letter-spacing: 0.08em; user-select: all">
         <strong>${code}</strong>
       </p>
     </div>

@@ -25,7 +25,11 @@ export function ChangeLogPage(): ReactElement {
       }}
     >
       <DataTable bulkActionButtons={false} rowClick={false} hover={false}>
-        <Column label="Who" render={({ staffName }) => <strong>{staffName}</strong>} />
+        <Column
+          label="Who"
+          sx={{ minWidth: 140 }}
+          render={({ staffName }) => <strong>{staffName}</strong>}
+        />
         <Column label="What" render={(entry) => <ChangeDescription entry={entry} />} />
         <Column
           source="createdAt"

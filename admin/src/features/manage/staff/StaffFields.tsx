@@ -1,4 +1,4 @@
-import { Typography } from '@mui/material';
+import { FormLabel, Typography } from '@mui/material';
 import type { StaffRole } from '@stillpond/contract/routes/admin/session';
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-admin';
@@ -19,6 +19,7 @@ export function StaffFields(): ReactElement {
         <TextInput source="email" label="E-mail" type="email" autoComplete="off" />
       </FieldRow>
       <div>
+        <FormLabel component="div">Role</FormLabel>
         <ChipInput source="role" label="Role" options={ROLE_LABELS} />
         <Typography variant="body2" color="textSecondary">
           Facilitators look after groups, the library and the community. Owners also manage staff

@@ -58,8 +58,8 @@ function CodeGroupInput(): ReactElement {
   const { data: groups } = useGroups();
   const { getValues, setValue } = useFormContext<CodeInput>();
 
-  function addGroupCourse(): void {
-    const courseId = groups?.find(({ id }) => id === getValues('groupId'))?.courseId;
+  function addGroupCourse(groupId: string): void {
+    const courseId = groups?.find(({ id }) => id === groupId)?.courseId;
     if (!courseId) return;
     setValue('courseIds', union(getValues('courseIds'), [courseId]), { shouldValidate: true });
   }

@@ -1,3 +1,4 @@
+import { Typography } from '@mui/material';
 import type { AdminCode } from '@stillpond/contract/routes/admin/codes';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
@@ -6,6 +7,7 @@ import { createChoices } from '../../../components/choices';
 import { RecordLink } from '../../../components/list/RecordLink';
 import { SearchFilter } from '../../../components/list/SearchFilter';
 import { SelectFilter } from '../../../components/list/SelectFilter';
+import { formatCount } from '../../../utils/format';
 import { CourseFilter } from '../../library/courses/courseInputs';
 import { useCourseNames } from '../../library/courses/useCourses';
 import { GroupFilter } from '../groups/groupInputs';
@@ -60,15 +62,21 @@ export function CodeListPage(): ReactElement {
           }
         />
         <Column source="peopleCount" label="People" />
-        <Column
-          label="Places"
-          sx={{ whiteSpace: 'nowrap' }}
-          render={({ uses, maxUses }) =>
-            maxUses === null ? 'No limit' : `${uses} of ${maxUses} used`
-          }
-        />
-        <Column label="Status" render={({ status }) => <CodeStatusBadge status={status} />} />
+        <Column label="Status" render={(code) => <StatusCell code={code} />} />
       </DataTable>
     </TabbedListPage>
+  );
+}
+
+function StatusCell({ code: { status, uses, maxUses } }: { code: AdminCode }): ReactElement {
+  return (
+    <>
+      <CodeStatusBadge status={status} />
+      {status === 'open' && maxUses !== null && (
+        <Typography variant="caption" component="div" color="textSecondary" noWrap>
+          {formatCount(maxUses - uses, 'place')} left
+        </Typography>
+      )}
+    </>
   );
 }

@@ -1,7 +1,6 @@
 import { Button, Stack, Typography } from '@mui/material';
 import { type AdminCode, codeRoutes } from '@stillpond/contract/routes/admin/codes';
 import type { AdminGroup } from '@stillpond/contract/routes/admin/groups';
-import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 
@@ -28,7 +27,8 @@ export function GroupCodesCard({ group }: { group: AdminGroup }): ReactElement {
     >
       <QueryResult query={query}>
         {({ items }) => {
-          const [[code], otherCodes] = partition(items, ({ id }) => id === group.codeId);
+          const code = items.findLast(({ active, closed }) => active && !closed);
+          const otherCodes = items.filter((item) => item !== code);
           return (
             <>
               {code ? <CurrentCode code={code} /> : <MissingCode group={group} />}

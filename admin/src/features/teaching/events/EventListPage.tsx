@@ -82,6 +82,7 @@ function EventTable(): ReactElement {
       <Column
         source="title"
         label="Title"
+        sx={{ width: '32%' }}
         render={({ id, title, location, url }) => (
           <RecordLink to={`/events/${id}`} detail={location ?? (url && 'Online')}>
             {title}

@@ -1,5 +1,6 @@
+import { TextField } from '@mui/material';
 import type { ReactElement } from 'react';
-import { SelectInput } from 'react-admin';
+import { useController } from 'react-hook-form';
 import { useSearchParams } from 'react-router';
 
 import type { Choice } from '../../../components/choices';
@@ -9,11 +10,10 @@ import { getGroupPath, useGroups } from './useGroups';
 
 interface GroupInputProps {
   label: string;
-  /** The choice of no group. Without it, a group is required. */
-  emptyText?: string;
+  /** The label of the null choice. */
+  emptyText: string;
   helperText?: string;
-  /** Called once the form holds the new value. */
-  onChange?: () => void;
+  onChange?: (groupId: string) => void;
 }
 
 /** The latest group comes first. */
@@ -23,21 +23,38 @@ function useGroupChoices(): Choice[] {
 }
 
 /** Edits `groupId`. */
-export function GroupInput({ emptyText, helperText, ...props }: GroupInputProps): ReactElement {
-  const { isPending, isError } = useGroups();
+export function GroupInput({
+  label,
+  emptyText,
+  helperText = ' ',
+  onChange,
+}: GroupInputProps): ReactElement {
+  const { isError } = useGroups();
   const choices = useGroupChoices();
-  if (isPending) return <div />;
+  const { field, fieldState } = useController<{ groupId: string | null }>({ name: 'groupId' });
+  const { ref, value } = field;
+  const loadError = isError ? 'The groups did not load. Please check your connection.' : null;
   return (
-    <SelectInput
-      {...props}
-      source="groupId"
-      choices={choices}
-      translateChoice={false}
-      isRequired={!emptyText}
-      emptyText={emptyText}
-      helperText={isError ? 'The groups did not load. Please check your connection.' : helperText}
-      slotProps={{ select: { displayEmpty: true } }}
-    />
+    <TextField
+      select
+      label={label}
+      inputRef={ref}
+      value={value ?? ''}
+      onChange={({ target }) => {
+        field.onChange(target.value || null);
+        onChange?.(target.value);
+      }}
+      error={fieldState.invalid || isError}
+      helperText={loadError ?? fieldState.error?.message ?? helperText}
+      slotProps={{ select: { native: true } }}
+    >
+      <option value="">{emptyText}</option>
+      {choices.map(({ id, name }) => (
+        <option key={id} value={id}>
+          {name}
+        </option>
+      ))}
+    </TextField>
   );
 }
 

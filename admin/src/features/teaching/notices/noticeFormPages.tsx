@@ -49,7 +49,7 @@ function NoticeFields(): ReactElement {
       <SectionCard>
         <ParagraphInput source="text" label="Message" />
         <FieldRow>
-          <GroupInput label="Group" />
+          <GroupInput label="Group" emptyText="Choose a group" />
           <DateInput
             source="showUntil"
             label="Show until"
