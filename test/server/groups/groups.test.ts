@@ -1,4 +1,5 @@
 import { codeRoutes } from '@stillpond/contract/routes/admin/codes';
+import { courseRoutes } from '@stillpond/contract/routes/admin/courses';
 import { eventRoutes } from '@stillpond/contract/routes/admin/events';
 import { groupRoutes } from '@stillpond/contract/routes/admin/groups';
 import { noticeRoutes } from '@stillpond/contract/routes/admin/notices';
@@ -102,6 +103,13 @@ describe('editing a group', () => {
     await teacher.call(groupRoutes.update, { params, body: { courseId: course.id } });
     expect((await guest.call(contentRoutes.courses)).items).toMatchObject([{ id: course.id }]);
     expect(await listEvents(guest)).toHaveLength(6);
+  });
+
+  test('adds classes when its course becomes longer', async () => {
+    const { id } = await server.factory.createCourse({ weeks: 6 });
+    const { guest } = await createJoinedGroup({ courseId: id });
+    await teacher.call(courseRoutes.update, { params: { id }, body: { weeks: 8 } });
+    expect(await listEvents(guest)).toHaveLength(8);
   });
 });
 

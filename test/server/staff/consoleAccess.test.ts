@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Route } from '@stillpond/contract/route';
+import { buildPath, type Route } from '@stillpond/contract/route';
 import { sessionRoutes } from '@stillpond/contract/routes/admin/session';
 import { syncRoutes } from '@stillpond/contract/routes/sync';
 import { sql } from 'kysely';
@@ -21,11 +21,16 @@ const member = await signInAsMember(server, { codeId: group.codeId });
 const consoleRoutes = server.routes.filter(({ path }) => path.startsWith('/admin/'));
 const protectedRoutes = consoleRoutes.filter(({ access }) => access !== 'open');
 
-function sendToRoute(client: TestClient, route: Route, id: string = randomUUID()) {
+/** Returns the body as text, since not every route answers with JSON. */
+async function sendToRoute(client: TestClient, route: Route, id: string = randomUUID()) {
   const params = Object.fromEntries(
     Object.keys(route.params?.shape ?? {}).map((name) => [name, id]),
   );
-  return client.send(route, { params, body: route.body && {} });
+  const response = await client.fetch(buildPath(route, params), {
+    method: route.method,
+    ...(route.body && { headers: { 'content-type': 'application/json' }, body: '{}' }),
+  });
+  return { status: response.status, text: await response.text() };
 }
 
 /** Returns the routes that answer with another status, so that a failure names them. */
