@@ -2,7 +2,6 @@ import { StorageError } from '@stillpond/app/utils/storageError';
 import { screen } from '@testing-library/react-native';
 
 import { TRACKS } from '../../fakeServer/fixtures';
-import { actAndSettle } from '../rig/renderApp';
 import { pressControl, renderPracticeTab } from './helpers';
 
 const { bodyScan, breath } = TRACKS;
