@@ -38,7 +38,7 @@ export const practice = {
     forward: 'Forward {{seconds, number}} seconds',
     position: 'Position',
     positionValue: '{{elapsed}} of {{duration}}',
-    timeLeft: '· {{time}} left',
+    timeLeft: '{{time}} left',
     weekAndCourse: 'Week {{week, number}} · {{course}}',
     syntheticVoice: 'Synthetic voice',
     end: 'End practice',

@@ -10,6 +10,7 @@ export function createAudioOutput(player: VideoPlayer): AudioOutput {
   let hasError = false;
   let positionSec = 0;
   let latestRequestId = 0;
+  let latestUnload = Promise.resolve();
   /** Null until a source has loaded. Events in that time belong to the previous source. */
   let state: AudioState | null = null;
 
@@ -65,6 +66,7 @@ export function createAudioOutput(player: VideoPlayer): AudioOutput {
   player.addListener('statusChange', ({ status }) => {
     hasError = status === 'error';
     if (hasError) {
+      updatePosition(Math.max(positionSec, player.currentTime));
       publishState('failed');
     } else if (status === 'loading' && state === 'playing') {
       updatePosition(player.currentTime);
@@ -86,7 +88,11 @@ export function createAudioOutput(player: VideoPlayer): AudioOutput {
       state = null;
       positionSec = startPositionSec;
       hasError = false;
-      await player.replaceAsync({ uri, metadata: { title, artist } });
+      // iOS runs replacements concurrently, and an unload that ran second would cancel this load.
+      await Promise.allSettled([latestUnload]);
+      if (requestId === latestRequestId) {
+        await player.replaceAsync({ uri, metadata: { title, artist } });
+      }
       if (requestId === latestRequestId) {
         playLoadedSource();
       }
@@ -98,7 +104,8 @@ export function createAudioOutput(player: VideoPlayer): AudioOutput {
       // Android sends time updates even without a source.
       player.timeUpdateEventInterval = 0;
       player.showNowPlayingNotification = false;
-      await player.replaceAsync(null);
+      latestUnload = player.replaceAsync(null);
+      await latestUnload;
     },
     play() {
       player.play();

@@ -1,4 +1,6 @@
 // The orders of events are those of expo-video's Swift and Kotlin sources.
+import { setImmediate } from 'node:timers/promises';
+
 import { createAudioOutput } from '@stillpond/app/services/device/audioOutput';
 import { createAudioPlayer } from '@stillpond/app/services/device/audioPlayer';
 import type { AudioOutput, AudioSnapshot } from '@stillpond/app/types/audio';
@@ -91,9 +93,19 @@ describe('start', () => {
 
 describe('stop', () => {
   test('cancels a pending start', async () => {
-    await Promise.all([output.start(SOURCE, 0), output.stop()]);
+    player.replaceAsync.mockImplementationOnce(() => output.stop());
+    await output.start(SOURCE, 0);
 
     expect(player.play).not.toHaveBeenCalled();
+  });
+
+  test('must finish before the next source loads', async () => {
+    player.replaceAsync.mockReturnValueOnce(new Promise(jest.fn()));
+    void output.stop();
+    void output.start(SOURCE, 0);
+    await setImmediate();
+
+    expect(player.replaceAsync.mock.calls).toEqual([[null]]);
   });
 
   test('removes the lock-screen controls and the time updates', async () => {

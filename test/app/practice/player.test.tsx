@@ -61,7 +61,7 @@ test('a second of audio renders only the times, with Home and Practice mounted',
   const renderedTexts = textSpy.mock.calls.map(([{ children }]) => [children].flat().join(''));
   textSpy.mockRestore();
 
-  expect(renderedTexts.sort()).toEqual(['07:37', '· 22:23 left', '−22:23']);
+  expect(renderedTexts.sort()).toEqual(['07:37', '22:23 left', '−22:23']);
 });
 
 test('the transcript opens offline', async () => {
@@ -95,7 +95,7 @@ test('a track that fails to start can be retried', async () => {
 describe('the mini player', () => {
   test('offers the practice again after a restart', async () => {
     await app.restart();
-    expect(screen.getByText('· 22:24 left')).toBeVisible();
+    expect(screen.getByText('22:24 left')).toBeVisible();
 
     await pressControl('Play');
 

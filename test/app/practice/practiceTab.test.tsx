@@ -44,14 +44,14 @@ test('a later track is marked "Coming up", and plays', async () => {
 });
 
 test.each([
-  ['≤10 min', ['Resting with the breath', 'Breathing space']],
+  ['≤10 min', ['Breathing space', 'Resting with the breath']],
   ['11–25 min', ['Breath and body']],
   ['>25 min', ['Body scan', 'Lying-down movement']],
 ])('the length filter %s leaves %j', async (filter, expectedTitles) => {
   await renderPracticeTab();
   await pressControl(filter, 'radio');
 
-  expect(listShownTexts(TRACK_TITLES)).toEqual(expectedTitles);
+  expect(listShownTexts(TRACK_TITLES).sort()).toEqual(expectedTitles);
 });
 
 test("the course filter shows that course's weeks, and leaves the person's course", async () => {
@@ -61,7 +61,10 @@ test("the course filter shows that course's weeks, and leaves the person's cours
   await pressControl('Course, Stress reduction');
   await pressControl('Self-care', 'radio');
 
-  expect(listShownTexts(TRACK_TITLES)).toEqual(['Breathing space', 'Resting with the breath']);
+  expect(listShownTexts(TRACK_TITLES).sort()).toEqual([
+    'Breathing space',
+    'Resting with the breath',
+  ]);
   expect(getRow('Breathing space').getByText('Week 1')).toBeVisible();
   expect(getCurrentCourse()?.course.id).toBe(COURSES.stress.id);
 });

@@ -23,12 +23,14 @@ import { showToast } from '../../../utils/toast';
 
 const DEFAULT_SIT_SEC = 600;
 
-/** A timer as long as the track that could not play, then everything that is downloaded. */
+/** A timer as long as the track that could not play, then downloaded meditations and talks. */
 function listChoices(durationSec: number, downloadedTracks: Track[]): Playable[] {
   const minutes = Math.min(getDisplayMinutes(durationSec), LIMITS.timerMinutes);
+  const meditations = downloadedTracks.filter(({ kind }) => kind === 'meditation');
+  const talks = downloadedTracks.filter(({ kind }) => kind === 'talk');
   return [
     { kind: 'timer', minutes, intervalMinutes: null },
-    ...downloadedTracks.map((track): Playable => ({ kind: 'track', track })),
+    ...[...meditations, ...talks].map((track): Playable => ({ kind: 'track', track })),
   ];
 }
 

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/buttons/Button';
 import { ButtonRow } from '../../../components/common/buttons/ButtonRow';
 import { MoodPicker } from '../../../components/common/fields/MoodPicker';
-import { ScenePage } from '../../../components/common/layout/ScenePage';
 import { IconLabel } from '../../../components/common/text/IconLabel';
 import { SectionHeading } from '../../../components/common/text/SectionHeading';
-import { FinishScene } from '../../../components/tabs/practice/FinishScene';
+import { FinishPage } from '../../../components/tabs/practice/FinishPage';
 import { useRecord } from '../../../hooks/useRecords';
 import { useSessionMood } from '../../../hooks/useSessionMood';
 import { practiceSessionStore } from '../../../stores/recordStores';
@@ -23,7 +22,7 @@ export function PracticeFinishedScreen({
   const { mood, toggleMood } = useSessionMood(sessionId);
 
   return (
-    <ScenePage scene={<FinishScene listenedSec={session?.listenedSec} />}>
+    <FinishPage listenedSec={session?.listenedSec}>
       <SectionHeading
         title={t('finish.mood')}
         trailing={
@@ -49,6 +48,6 @@ export function PracticeFinishedScreen({
           onPress={() => navigation.goBack()}
         />
       </ButtonRow>
-    </ScenePage>
+    </FinishPage>
   );
 }

@@ -16,11 +16,7 @@ import { Touchable } from '../../../common/buttons/Touchable';
 import { Text } from '../../../common/text/Text';
 import { PlayPauseButton } from './PlayPauseButton';
 
-const TEXT_PROPS = {
-  variant: 'smallStrong',
-  color: 'onInverse',
-  maxFontSizeMultiplier: 1.3,
-} as const;
+const TEXT_PROPS = { color: 'onInverse', numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const;
 
 /** Apart from the bar, so that it alone renders each second. */
 function TimeLeft(): ReactElement {
@@ -29,7 +25,7 @@ function TimeLeft(): ReactElement {
   const styles = useStyles();
 
   return (
-    <Text {...TEXT_PROPS} style={styles.time}>
+    <Text variant="small" style={styles.time} {...TEXT_PROPS}>
       {t('player.timeLeft', { time })}
     </Text>
   );
@@ -55,10 +51,12 @@ export function MiniPlayer(): ReactElement | null {
         style={styles.summary}
       >
         <Companion size={34} />
-        <Text {...TEXT_PROPS} numberOfLines={1} style={styles.title}>
-          {title}
-        </Text>
-        <TimeLeft />
+        <View style={styles.texts}>
+          <Text variant="smallStrong" {...TEXT_PROPS}>
+            {title}
+          </Text>
+          <TimeLeft />
+        </View>
       </Touchable>
       {isPaused && (
         <IconButton
@@ -87,8 +85,8 @@ const useStyles = createStylesHook(({ colors }) =>
       borderRadius: radius.card,
       backgroundColor: colors.inverse,
     },
-    summary: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-    title: { flexShrink: 1, marginLeft: spacing.md },
-    time: { flexShrink: 0, marginHorizontal: spacing.xs, fontVariant: ['tabular-nums'] },
+    summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+    time: { fontVariant: ['tabular-nums'] },
   }),
 );

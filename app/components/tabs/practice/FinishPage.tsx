@@ -1,14 +1,15 @@
 import { getDisplayMinutes } from '@stillpond/contract/rules/listening';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius } from '../../../constants/radius';
 import { spacing } from '../../../constants/spacing';
-import { createStylesHook } from '../../../hooks/createStylesHook';
+import { useTheme } from '../../../contexts/ThemeContext';
 import { useSettingsStore } from '../../../stores/settingsStore';
 import { Companion } from '../../art/Companion';
+import { ScenePage } from '../../common/layout/ScenePage';
 import { Text } from '../../common/text/Text';
 
 /** Below this window height, a full-size companion would push the buttons off the screen. */
@@ -25,15 +26,22 @@ function useFinishTitle(listenedSec: number | undefined): string {
   return t('finish.title', { count, amount: amounts[count] ?? String(count) });
 }
 
-export function FinishScene({ listenedSec }: { listenedSec?: number }): ReactElement {
+interface FinishPageProps {
+  /** Undefined while the session is being read. */
+  listenedSec: number | undefined;
+  children: ReactNode;
+}
+
+export function FinishPage({ listenedSec, children }: FinishPageProps): ReactElement {
   const { t } = useTranslation('practice');
-  const styles = useStyles();
+  const { colors, isDark } = useTheme();
   const title = useFinishTitle(listenedSec);
   const paddingTop = useSafeAreaInsets().top + spacing.xl;
   const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const sceneColor = isDark ? 'sunken' : 'accentSoft';
 
-  return (
-    <View style={[styles.scene, { paddingTop }]}>
+  const scene = (
+    <View style={[styles.scene, { paddingTop, backgroundColor: colors[sceneColor] }]}>
       <Companion size={isTallWindow ? 176 : 100} />
       <Text variant="display" headingLevel={1} align="center" style={styles.title}>
         {title}
@@ -43,19 +51,22 @@ export function FinishScene({ listenedSec }: { listenedSec?: number }): ReactEle
       </Text>
     </View>
   );
+
+  return (
+    <ScenePage scene={scene} sceneColor={sceneColor}>
+      {children}
+    </ScenePage>
+  );
 }
 
-const useStyles = createStylesHook(({ colors }) =>
-  StyleSheet.create({
-    scene: {
-      flexGrow: 1,
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: spacing.sm,
-      paddingHorizontal: spacing.page,
-      paddingBottom: radius.sheet + spacing.xl,
-      backgroundColor: colors.accentSoft,
-    },
-    title: { marginTop: spacing.sm },
-  }),
-);
+const styles = StyleSheet.create({
+  scene: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingBottom: radius.sheet + spacing.xl,
+  },
+  title: { marginTop: spacing.sm },
+});
