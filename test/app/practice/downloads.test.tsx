@@ -2,7 +2,8 @@ import { StorageError } from '@stillpond/app/utils/storageError';
 import { screen } from '@testing-library/react-native';
 
 import { TRACKS } from '../../fakeServer/fixtures';
-import { pressControl, renderPracticeTab } from './helpers';
+import { pressControl } from '../rig/controls';
+import { renderPracticeTab } from './helpers';
 
 const { bodyScan, breath } = TRACKS;
 const DOWNLOAD_BUTTON = 'Download Body scan, 0.1 MB';
@@ -26,21 +27,21 @@ beforeEach(async () => {
 });
 
 test('after a cold start with no network, a download has its badge and plays', async () => {
-  await pressControl(DOWNLOAD_BUTTON);
+  await pressControl('button', DOWNLOAD_BUTTON);
   await app.setOnline(false);
   await app.restart();
-  await pressControl('Practice', 'tab');
-  await pressControl('Downloaded');
+  await pressControl('tab', 'Practice');
+  await pressControl('button', 'Downloaded');
 
   expect(app.phone.audioOutput.source?.uri).toBe(`file:///downloads/${bodyScan.audioKey}`);
 });
 
 test('a download shows its progress and can be cancelled', async () => {
   interruptTransfers();
-  await pressControl(DOWNLOAD_BUTTON);
+  await pressControl('button', DOWNLOAD_BUTTON);
   expect(screen.getByText('40% of 0.1 MB')).toBeVisible();
 
-  await pressControl('Cancel the download of Body scan');
+  await pressControl('button', 'Cancel the download of Body scan');
   await app.setAppState('active');
 
   expect(screen.getByRole('button', { name: DOWNLOAD_BUTTON })).toBeVisible();
@@ -48,32 +49,32 @@ test('a download shows its progress and can be cancelled', async () => {
 
 test('when 400 of 1,000 bytes arrive there is no badge, and a retry is offered', async () => {
   const interruption = interruptTransfers(new Error('Connection reset'));
-  await pressControl(DOWNLOAD_BUTTON);
+  await pressControl('button', DOWNLOAD_BUTTON);
   expect(screen.queryByText(/^Downloaded$|Low storage/)).toBeNull();
 
   interruption.mockRestore();
-  await pressControl('Retry the download of Body scan');
+  await pressControl('button', 'Retry the download of Body scan');
 
   expect(screen.getByText('Downloaded')).toBeVisible();
 });
 
 test('a download that fails for lack of space says so', async () => {
   interruptTransfers(new StorageError());
-  await pressControl(DOWNLOAD_BUTTON);
+  await pressControl('button', DOWNLOAD_BUTTON);
 
   expect(screen.getByText(/^Low storage/)).toBeOnTheScreen();
 });
 
 test('a download that was asked for offline arrives when the connection returns', async () => {
   await app.setOnline(false);
-  await pressControl(DOWNLOAD_BUTTON);
+  await pressControl('button', DOWNLOAD_BUTTON);
   await app.setOnline(true);
 
   expect(listFileKeys()).toEqual([bodyScan.audioKey]);
 });
 
 test('replaced audio is fetched again, and the old file is deleted', async () => {
-  await pressControl(DOWNLOAD_BUTTON);
+  await pressControl('button', DOWNLOAD_BUTTON);
   app.server.content.tracks = [{ ...bodyScan, audioKey: 'own-voice.m4a' }, breath];
   await app.restart();
 
@@ -81,17 +82,17 @@ test('replaced audio is fetched again, and the old file is deleted', async () =>
 });
 
 test('"Download week" includes the tracks that the length filter hides', async () => {
-  await pressControl('≤10 min', 'radio');
-  await pressControl(/^Download week/);
+  await pressControl('radio', '≤10 min');
+  await pressControl('button', /^Download week/);
 
   expect(listFileKeys()).toEqual([bodyScan.audioKey, breath.audioKey]);
   expect(screen.getByText('Ready offline')).toBeVisible();
 });
 
 test('a download that is removed in the player does not come back', async () => {
-  await pressControl(DOWNLOAD_BUTTON);
-  await pressControl('Body scan');
-  await pressControl('Remove the download of Body scan');
+  await pressControl('button', DOWNLOAD_BUTTON);
+  await pressControl('button', 'Body scan');
+  await pressControl('button', 'Remove the download of Body scan');
   await app.restart();
 
   expect(listFileKeys()).toEqual([]);
@@ -102,7 +103,7 @@ describe('the downloads screen', () => {
     await app.navigate('Downloads');
     expect(listFileKeys()).toEqual([]);
 
-    await pressControl(/Keep my week downloaded/, 'switch');
+    await pressControl('switch', /Keep my week downloaded/);
 
     expect(listFileKeys()).toEqual([bodyScan.audioKey, breath.audioKey]);
   });
@@ -113,8 +114,8 @@ describe('the downloads screen', () => {
     await app.navigate('Downloads');
     expect(screen.getByText('3.3 MB')).toBeVisible();
 
-    await pressControl('Remove all downloads');
-    await pressControl('Remove');
+    await pressControl('button', 'Remove all downloads');
+    await pressControl('button', 'Remove');
 
     expect(screen.getByText('0 MB')).toBeVisible();
     expect(listFileKeys()).toEqual([]);
@@ -123,26 +124,26 @@ describe('the downloads screen', () => {
 
 describe('a track that is not downloaded, offline', () => {
   beforeEach(async () => {
-    await pressControl('Download Resting with the breath, 0.1 MB');
+    await pressControl('button', 'Download Resting with the breath, 0.1 MB');
     await app.setOnline(false);
   });
 
   test.each(['Unguided practice', 'Resting with the breath'])(
     'shows the offline message and offers %s',
     async (title) => {
-      await pressControl('Body scan');
+      await pressControl('button', 'Body scan');
       expect(screen.getByText('Download to listen offline')).toBeVisible();
 
-      await pressControl(title);
+      await pressControl('button', title);
 
       expect(app.phone.audioOutput.source?.title).toBe(title);
     },
   );
 
   test('leaves the active practice playing', async () => {
-    await pressControl('Resting with the breath');
-    await pressControl('Minimise the player');
-    await pressControl('Body scan');
+    await pressControl('button', 'Resting with the breath');
+    await pressControl('button', 'Minimise the player');
+    await pressControl('button', 'Body scan');
 
     expect(app.phone.audioOutput).toMatchObject({
       state: 'playing',

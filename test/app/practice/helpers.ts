@@ -4,9 +4,9 @@ import { startApp } from '@stillpond/app/startup/startApp';
 import { beginPractice } from '@stillpond/app/stores/playback/activePractice';
 import { practiceSessionStore } from '@stillpond/app/stores/recordStores';
 import type { Track } from '@stillpond/contract/records/content';
-import { fireEvent, screen } from '@testing-library/react-native';
 
-import { actAndSettle, joinTestPhone, renderApp } from '../rig/renderApp';
+import { pressControl } from '../rig/controls';
+import { joinTestPhone, renderApp } from '../rig/renderApp';
 import { resetStores } from '../rig/stores';
 import { createTestPhone } from '../rig/testPhone';
 
@@ -60,13 +60,8 @@ export async function listSessions() {
   return practiceSessionStore.getState().listRecords();
 }
 
-export function pressControl(name: string | RegExp, role = 'button') {
-  const control = screen.getByRole(role, { name });
-  return actAndSettle(() => fireEvent.press(control));
-}
-
 export async function renderPracticeTab(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
-  await pressControl('Practice', 'tab');
+  await pressControl('tab', 'Practice');
   return app;
 }

@@ -2,14 +2,15 @@ import { updateSettings } from '@stillpond/app/stores/settingsStore';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CODES } from '../../fakeServer/fixtures';
+import { pressControl } from '../rig/controls';
 import { actAndSettle, renderApp } from '../rig/renderApp';
-import { listSessions, pressControl, renderPracticeTab } from './helpers';
+import { listSessions, renderPracticeTab } from './helpers';
 
 async function submitForm(valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
     await actAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), value));
   }
-  await pressControl('Save');
+  await pressControl('button', 'Save');
 }
 
 describe('"I practised without the app"', () => {
@@ -18,7 +19,7 @@ describe('"I practised without the app"', () => {
   beforeEach(async () => {
     app = await renderApp({ code: CODES.group });
     await app.navigate('PracticeHistory');
-    await pressControl('I practised without the app');
+    await pressControl('button', 'I practised without the app');
   });
 
   test('adds a practice to the history', async () => {
@@ -63,30 +64,30 @@ describe('"I practised without the app"', () => {
 describe('a track that was stopped after 1,390 of 1,800 s', () => {
   beforeEach(async () => {
     const app = await renderPracticeTab();
-    await pressControl('Body scan');
+    await pressControl('button', 'Body scan');
     await actAndSettle(() => app.phone.audioOutput.advanceTime(1390, 1390));
-    await pressControl('End practice');
+    await pressControl('button', 'End practice');
     await app.navigate('PracticeHistory');
   });
 
   test('becomes completed when it is corrected to 30 minutes', async () => {
-    await pressControl('Today · 23 min · In part');
+    await pressControl('button', 'Today · 23 min · In part');
     await submitForm({ Minutes: '30' });
 
     expect(screen.getByText('Today · 30 min · Completed')).toBeVisible();
   });
 
   test('keeps its exact seconds when only its day is corrected', async () => {
-    await pressControl('Body scan');
+    await pressControl('button', 'Body scan');
     await submitForm({ Day: '2027-01-19' });
 
     expect(await listSessions()).toMatchObject([{ date: '2027-01-19', listenedSec: 1390 }]);
   });
 
   test('can be removed', async () => {
-    await pressControl('Body scan');
-    await pressControl('Remove from history');
-    await pressControl('Remove');
+    await pressControl('button', 'Body scan');
+    await pressControl('button', 'Remove from history');
+    await pressControl('button', 'Remove');
 
     expect(screen.getByText('No practice yet')).toBeVisible();
   });

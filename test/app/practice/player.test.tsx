@@ -5,8 +5,9 @@ import { mediaRoutes } from '@stillpond/contract/routes/media';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TRACKS } from '../../fakeServer/fixtures';
+import { pressControl } from '../rig/controls';
 import { actAndSettle } from '../rig/renderApp';
-import { listSessions, pressControl, renderPracticeTab } from './helpers';
+import { listSessions, renderPracticeTab } from './helpers';
 
 let app: Awaited<ReturnType<typeof renderPracticeTab>>;
 
@@ -21,7 +22,7 @@ async function listNotes() {
 
 beforeEach(async () => {
   app = await renderPracticeTab();
-  await pressControl('Body scan');
+  await pressControl('button', 'Body scan');
   await advanceTime(456);
 });
 
@@ -42,14 +43,14 @@ test.each([
   ['Back 15 seconds', 441],
   ['Forward 15 seconds', 471],
 ])('"%s" moves to %d s', async (name, expectedSec) => {
-  await pressControl(name);
+  await pressControl('button', name);
 
   expect(getAudio().positionSec).toBe(expectedSec);
 });
 
 test('a call shows as a pause, which Play ends', async () => {
   await actAndSettle(getAudio().pause);
-  await pressControl('Play');
+  await pressControl('button', 'Play');
 
   expect(getAudio()).toMatchObject({ state: 'playing', positionSec: 456 });
 });
@@ -66,7 +67,7 @@ test('a second of audio renders only the times, with Home and Practice mounted',
 
 test('the transcript opens offline', async () => {
   await app.setOnline(false);
-  await pressControl('Transcript');
+  await pressControl('button', 'Transcript');
 
   expect(screen.getByText('Let the floor take your weight.')).toBeOnTheScreen();
 });
@@ -76,18 +77,18 @@ test('only a synthetic voice is labelled', async () => {
 
   app.server.content.tracks = [{ ...TRACKS.breath, syntheticVoice: true }];
   await app.restart();
-  await pressControl('Practice', 'tab');
-  await pressControl('Resting with the breath');
+  await pressControl('tab', 'Practice');
+  await pressControl('button', 'Resting with the breath');
 
   expect(screen.getByText('Synthetic voice')).toBeVisible();
 });
 
 test('a track that fails to start can be retried', async () => {
   const stopFailing = app.server.fail(mediaRoutes.createLink);
-  await pressControl('Minimise the player');
-  await pressControl('Resting with the breath');
+  await pressControl('button', 'Minimise the player');
+  await pressControl('button', 'Resting with the breath');
   stopFailing();
-  await pressControl('Try again');
+  await pressControl('button', 'Try again');
 
   expect(getAudio().source?.title).toBe('Resting with the breath');
 });
@@ -97,13 +98,13 @@ describe('the mini player', () => {
     await app.restart();
     expect(screen.getByText('22:24 left')).toBeVisible();
 
-    await pressControl('Play');
+    await pressControl('button', 'Play');
 
     expect(getAudio()).toMatchObject({ state: 'playing', positionSec: 456 });
   });
 
   test('gives way to the finish screen when the track ends', async () => {
-    await pressControl('Minimise the player');
+    await pressControl('button', 'Minimise the player');
     await advanceTime(1344);
     await actAndSettle(() => getAudio().setState('ended'));
 
@@ -113,7 +114,7 @@ describe('the mini player', () => {
 
 describe('"This feels like too much"', () => {
   test('pauses and shows grounding steps', async () => {
-    await pressControl('This feels like too much');
+    await pressControl('button', 'This feels like too much');
 
     expect(getAudio().state).toBe('paused');
     expect(screen.getByText(/^Open your eyes/)).toBeOnTheScreen();
@@ -124,41 +125,41 @@ describe('"This feels like too much"', () => {
     { isOnline: false, title: 'Unguided practice' },
   ])('offers $title when online is $isOnline', async ({ isOnline, title }) => {
     await app.setOnline(isOnline);
-    await pressControl('This feels like too much');
-    await pressControl(title);
+    await pressControl('button', 'This feels like too much');
+    await pressControl('button', title);
 
     expect(getAudio()).toMatchObject({ state: 'playing', source: { title } });
   });
 
   test('leads to the help screen', async () => {
-    await pressControl('This feels like too much');
-    await pressControl('Need help now?');
+    await pressControl('button', 'This feels like too much');
+    await pressControl('button', 'Need help now?');
 
     expect(screen.getByText(/not an emergency service/)).toBeVisible();
   });
 });
 
 describe('the finish screen', () => {
-  beforeEach(() => pressControl('End practice'));
+  beforeEach(() => pressControl('button', 'End practice'));
 
   test('saves the last mood tapped as one note about the session', async () => {
-    await pressControl(/^Low/, 'radio');
-    await pressControl(/^Good/, 'radio');
+    await pressControl('radio', /^Low/);
+    await pressControl('radio', /^Good/);
     const [session] = await listSessions();
 
     expect(await listNotes()).toMatchObject([{ mood: 4, text: '', sessionId: session.id }]);
   });
 
   test('removes the note when its mood is tapped again', async () => {
-    await pressControl(/^Good/, 'radio');
-    await pressControl(/^Good/, 'radio');
+    await pressControl('radio', /^Good/);
+    await pressControl('radio', /^Good/);
 
     expect(await listNotes()).toEqual([]);
   });
 
   test('does not show a mood as chosen when it could not be saved', async () => {
     app.phone.keyValueStore.isFull = true;
-    await pressControl(/^Good/, 'radio');
+    await pressControl('radio', /^Good/);
 
     expect(screen.getByRole('radio', { name: /^Good/ })).not.toBeChecked();
   });
@@ -172,7 +173,7 @@ describe('the finish screen', () => {
   });
 
   test('returns to the list, with nothing left to continue', async () => {
-    await pressControl('Done');
+    await pressControl('button', 'Done');
 
     expect(screen.getByText('This week')).toBeVisible();
     expect(screen.queryByRole('button', { name: /^Open the player/ })).toBeNull();

@@ -3,7 +3,8 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createFakeServer } from '../../fakeServer/createFakeServer';
 import { CODES, COURSES, createTrack, TRACKS } from '../../fakeServer/fixtures';
-import { pressControl, renderPracticeTab } from './helpers';
+import { pressControl } from '../rig/controls';
+import { renderPracticeTab } from './helpers';
 
 const SECTION_TITLES = ['This week', 'Later', 'Earlier weeks', 'Week by week', 'For any time'];
 const TRACK_TITLES = Object.values(TRACKS).map(({ title }) => title);
@@ -38,7 +39,7 @@ test('a track that is assigned again belongs to the current week', async () => {
 
 test('a later track is marked "Coming up", and plays', async () => {
   const { phone } = await renderPracticeTab();
-  await pressControl('Coming up · Week 4');
+  await pressControl('button', 'Coming up · Week 4');
 
   expect(phone.audioOutput.source?.title).toBe('Breath and body');
 });
@@ -49,7 +50,7 @@ test.each([
   ['>25 min', ['Body scan', 'Lying-down movement']],
 ])('the length filter %s leaves %j', async (filter, expectedTitles) => {
   await renderPracticeTab();
-  await pressControl(filter, 'radio');
+  await pressControl('radio', filter);
 
   expect(listShownTexts(TRACK_TITLES).sort()).toEqual(expectedTitles);
 });
@@ -58,8 +59,8 @@ test("the course filter shows that course's weeks, and leaves the person's cours
   const server = createFakeServer();
   server.codes.find(({ code }) => code === CODES.group)!.courseIds.push(COURSES.selfCare.id);
   await renderPracticeTab({ server, code: CODES.group });
-  await pressControl('Course, Stress reduction');
-  await pressControl('Self-care', 'radio');
+  await pressControl('button', 'Course, Stress reduction');
+  await pressControl('radio', 'Self-care');
 
   expect(listShownTexts(TRACK_TITLES).sort()).toEqual([
     'Breathing space',
@@ -73,7 +74,7 @@ test('lists talks by topic, with those that have none last', async () => {
   const server = createFakeServer();
   server.content.tracks.push(createTrack({ kind: 'talk', title: 'Welcome', durationSec: 60 }));
   await renderPracticeTab({ server });
-  await pressControl('Talks', 'tab');
+  await pressControl('tab', 'Talks');
 
   expect(listShownTexts(['Stress', 'More talks', 'Welcome', ...TRACK_TITLES])).toEqual([
     'Stress',
@@ -93,12 +94,12 @@ test('builds only the visible rows of 2,000 tracks', async () => {
 
 test('the timer keeps its length across a restart', async () => {
   const app = await renderPracticeTab();
-  await pressControl('Timer', 'tab');
-  await pressControl('20 min', 'radio');
+  await pressControl('tab', 'Timer');
+  await pressControl('radio', '20 min');
   await app.restart();
-  await pressControl('Practice', 'tab');
-  await pressControl('Timer', 'tab');
-  await pressControl('Begin');
+  await pressControl('tab', 'Practice');
+  await pressControl('tab', 'Timer');
+  await pressControl('button', 'Begin');
 
   expect(screen.getByRole('slider')).toHaveAccessibilityValue({ max: 1200 });
 });

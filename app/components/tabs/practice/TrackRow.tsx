@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/spacing';
 import { useDownloadProgress } from '../../../hooks/useDownloadProgress';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { useStartPractice } from '../../../hooks/useStartPractice';
 import { Cover } from '../../art/Cover';
 import { Badge } from '../../common/badge/Badge';
@@ -30,6 +31,7 @@ export const TrackRow = memo(function TrackRow({
 }: TrackRowProps): ReactElement {
   const { t } = useTranslation();
   const startPractice = useStartPractice();
+  const isTextLarge = useIsTextLarge();
   const { status } = useDownloadProgress([track]);
   const minutes = getDisplayMinutes(track.durationSec);
 
@@ -39,7 +41,7 @@ export const TrackRow = memo(function TrackRow({
         onPress={() => startPractice({ kind: 'track', trackId: track.id })}
         style={styles.main}
       >
-        <Cover cover={track.cover} />
+        {!isTextLarge && <Cover cover={track.cover} />}
         <View style={styles.texts}>
           {week !== null && (
             <Badge
@@ -65,7 +67,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 14,
+    gap: spacing.md,
     padding: 10,
     paddingRight: 0,
   },

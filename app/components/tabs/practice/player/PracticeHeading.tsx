@@ -46,7 +46,7 @@ export function PracticeHeading({ playable }: { playable: Playable }): ReactElem
   return (
     <View style={styles.heading}>
       {playable.kind === 'track' && <TrackBadges track={playable.track} />}
-      <Text variant="title" headingLevel={1}>
+      <Text variant="title" headingLevel={1} numberOfLines={3}>
         {getPlayableTitle(playable)}
       </Text>
     </View>
