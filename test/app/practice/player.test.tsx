@@ -20,6 +20,12 @@ async function listNotes() {
   return noteStore.getState().listRecords();
 }
 
+async function addNote(text: string) {
+  await pressControl('button', 'Add a note');
+  await actAndSettle(() => fireEvent.changeText(screen.getByLabelText('Your reflection'), text));
+  await pressControl('button', 'Save');
+}
+
 beforeEach(async () => {
   app = await renderPracticeTab();
   await pressControl('button', 'Body scan');
@@ -148,6 +154,20 @@ describe('the finish screen', () => {
     const [session] = await listSessions();
 
     expect(await listNotes()).toMatchObject([{ mood: 4, text: '', sessionId: session.id }]);
+  });
+
+  test('"Add a note" continues the note that a mood started', async () => {
+    await pressControl('radio', /^Good/);
+    await addNote('Warm feet');
+
+    expect(await listNotes()).toMatchObject([{ mood: 4, text: 'Warm feet' }]);
+  });
+
+  test('a mood joins the note that was written first', async () => {
+    await addNote('Warm feet');
+    await pressControl('radio', /^Good/);
+
+    expect(await listNotes()).toMatchObject([{ mood: 4, text: 'Warm feet' }]);
   });
 
   test('removes the note when its mood is tapped again', async () => {

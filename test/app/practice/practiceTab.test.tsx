@@ -3,16 +3,14 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createFakeServer } from '../../fakeServer/createFakeServer';
 import { CODES, COURSES, createTrack, TRACKS } from '../../fakeServer/fixtures';
-import { pressControl } from '../rig/controls';
+import { listTexts, pressControl } from '../rig/controls';
 import { renderPracticeTab } from './helpers';
 
 const SECTION_TITLES = ['This week', 'Later', 'Earlier weeks', 'Week by week', 'For any time'];
 const TRACK_TITLES = Object.values(TRACKS).map(({ title }) => title);
 
 function listShownTexts(texts: string[]) {
-  return screen
-    .queryAllByText(new RegExp(`^(${texts.join('|')})$`))
-    .map(({ props }) => props.children);
+  return listTexts(new RegExp(`^(${texts.join('|')})$`));
 }
 
 const getRow = (title: string) => within(screen.getByRole('button', { name: title }));
