@@ -2,7 +2,6 @@ import type { PersonalRecord } from '@stillpond/contract/records/personal';
 import type { Synced } from '@stillpond/contract/records/synced';
 import { z } from 'zod';
 
-import type { Clock } from '../../types/device';
 import type { KeyValueStore, StoredCollection } from '../../types/storage';
 import type { Unsubscribe } from '../../types/subscription';
 import { createTaskQueue } from '../../utils/taskQueue';
@@ -17,7 +16,7 @@ const WRITER_ID_LENGTH = 12;
 
 export interface ReplicaDependencies {
   keyValueStore: KeyValueStore;
-  clock: Clock;
+  clock: { now: () => Date };
   createId: () => string;
 }
 

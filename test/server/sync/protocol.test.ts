@@ -28,6 +28,13 @@ describe('records without a version vector', () => {
     expect(await listRecords(member)).toMatchObject([{ text: 'Later' }]);
   });
 
+  test('a client that loses gets the winner back, though its cursor is past it', async () => {
+    const note = createNote();
+    const { cursor } = await putRecords(member, [{ ...note, text: 'Later', updatedAt: LATER }]);
+
+    expect((await putRecords(member, [note], { cursor })).items).toMatchObject([{ text: 'Later' }]);
+  });
+
   test('a stamp in the future counts as now', async () => {
     const note = createNote({ updatedAt: '2099-01-01T00:00:00Z' });
     await putRecords(member, [note]);
@@ -92,6 +99,25 @@ describe('cursors', () => {
       [500, true],
       [1, false],
     ]);
+  });
+
+  test("read only the uploaded record, not the member's others", async () => {
+    const notes = Array.from({ length: 400 }, () => createNote());
+    const { cursor } = await putRecords(member, notes);
+    const countReads = sql<{ count: number }>`
+      select seq_tup_read + idx_tup_fetch as count
+      from pg_stat_xact_user_tables where relname = 'personal_records'
+    `;
+
+    const readCount = await db.transaction().execute(async (transaction) => {
+      const before = await countReads.execute(transaction);
+      await sql`select read_changes(${member.id}, 'notes', ${cursor}, ${[notes.at(-1)!.id]}, 500, 1000)`.execute(
+        transaction,
+      );
+      return (await countReads.execute(transaction)).rows[0]!.count - before.rows[0]!.count;
+    });
+
+    expect(readCount).toBe(1);
   });
 
   test.each(['not a cursor', randomUUID()])('start again when unknown (%#)', async (cursor) => {
