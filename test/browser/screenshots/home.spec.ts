@@ -44,7 +44,6 @@ test('Welcome after a revocation', async ({ backend, openPhone }) => {
 
 for (const [phase, time] of Object.entries(TIME_BY_PHASE)) {
   test(`Home in phase "${phase}"`, async ({ backend, openPhone }) => {
-    backend.clock.set(time);
     const group = await backend.factory.createGroup({
       ...GROUP_SCHEDULE,
       courseId: backend.course.id,
@@ -53,7 +52,7 @@ for (const [phase, time] of Object.entries(TIME_BY_PHASE)) {
     await backend.factory.createNotice({
       groupId: group.id,
       handoutKey: handout.key,
-      publishedAt: '2027-01-01T09:00:00Z',
+      publishedAt: backend.clock.now(),
       showUntil: '2027-01-05',
     });
     const phone = await openPhone({ code: await backend.createCode({ groupId: group.id }), time });
