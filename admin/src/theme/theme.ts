@@ -26,7 +26,7 @@ function createConsoleTheme(mode: PaletteMode, colors: Colors): Theme {
       primary: { main: colors.accentText, contrastText: colors.card },
       secondary: { main: colors.accent, contrastText: colors.onAccent },
       success: { main: colors.done, contrastText: colors.card },
-      error: { main: colors.danger, contrastText: colors.card },
+      error: { main: colors.danger, dark: colors.dangerPressed, contrastText: colors.card },
       warning: { main: colors.accentText, contrastText: colors.card },
       info: { main: colors.accentText, contrastText: colors.card },
       background: { default: colors.page, paper: colors.card },

@@ -18,27 +18,23 @@ export function SaveBar({ saveLabel, secondaryActions }: SaveBarProps): ReactEle
   const hasUnsavedChanges = useHasUnsavedChanges();
   const publishedAt: unknown = useWatch({ name: 'publishedAt' });
   return (
-    <Card
-      sx={{
-        position: 'sticky',
-        bottom: 12,
-        zIndex: 'appBar',
-        p: 1.5,
-        boxShadow: '0 4px 20px rgb(0 0 0 / 12%)',
-      }}
+    <Box
+      sx={{ position: 'sticky', bottom: 0, zIndex: 'appBar', mt: -1, py: 1, bgcolor: 'role.page' }}
     >
-      <Stack direction="row" spacing={1.5} sx={{ alignItems: 'center' }}>
-        {secondaryActions}
-        <Box sx={{ flex: 1 }}>
-          <SubmitError />
-        </Box>
-        <Typography variant="caption" color="textSecondary">
-          {hasUnsavedChanges && 'Not saved yet'}
-        </Typography>
-        <SubmitButton label={saveLabel ?? getSaveLabel(publishedAt)} />
-      </Stack>
-      {hasUnsavedChanges && <UnsavedWorkGuard />}
-    </Card>
+      <Card sx={{ p: 1.5 }}>
+        <Stack direction="row" spacing={1.5} sx={{ alignItems: 'center' }}>
+          {secondaryActions}
+          <Box sx={{ flex: 1 }}>
+            <SubmitError />
+          </Box>
+          <Typography variant="caption" color="textSecondary">
+            {hasUnsavedChanges && 'Not saved yet'}
+          </Typography>
+          <SubmitButton label={saveLabel ?? getSaveLabel(publishedAt)} />
+        </Stack>
+        {hasUnsavedChanges && <UnsavedWorkGuard />}
+      </Card>
+    </Box>
   );
 }
 

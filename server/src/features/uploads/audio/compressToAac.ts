@@ -12,8 +12,8 @@ import {
 import pLimit from 'p-limit';
 
 const BITS_PER_SECOND = 64_000;
-const PHONE_SAMPLE_RATES = [16_000, 22_050, 24_000, 32_000, 44_100, 48_000];
-const FALLBACK_SAMPLE_RATE = 48_000;
+const MAX_SAMPLE_RATE = 48_000;
+const PHONE_SAMPLE_RATES = [16_000, 22_050, 24_000, 32_000, 44_100, MAX_SAMPLE_RATE];
 const WRITE_CHUNK_BYTES = 1024 * 1024;
 
 /** Each conversion starts an encoder thread, so queueing them bounds CPU and memory use. */
@@ -40,6 +40,6 @@ async function getAudioOptions(track: InputAudioTrack): Promise<ConversionAudioO
     codec: 'aac',
     quality: new Quality({ bitrate: BITS_PER_SECOND }),
     numberOfChannels: 1,
-    sampleRate: PHONE_SAMPLE_RATES.includes(sampleRate) ? sampleRate : FALLBACK_SAMPLE_RATE,
+    sampleRate: PHONE_SAMPLE_RATES.find((rate) => rate >= sampleRate) ?? MAX_SAMPLE_RATE,
   };
 }
