@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Revision } from '@stillpond/contract/records/synced';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldValues, UseFormSubscribe } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,7 @@ interface DraftAutosave {
   /** The revision that the text in the form was begun from. */
   baseRevision: Revision | null;
   hasWriteFailed: boolean;
+  /** Also stops saving drafts. */
   removeDraft: () => Promise<void>;
 }
 
@@ -28,11 +29,12 @@ export function useDraftAutosave<Values extends FieldValues>(
   const navigation = useNavigation();
   const [draftId] = useState(() => draft?.id ?? createId());
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  const isRemoved = useRef(false);
+  const lastJson = useRef(JSON.stringify(draft?.values ?? pristineValues));
   const baseRevision = draft ? draft.baseRevision : revision;
 
   useEffect(() => {
-    function storeValues(formValues: Values): Promise<void> {
-      const json = JSON.stringify(formValues);
+    function storeValues(json: string): Promise<void> {
       if (json === JSON.stringify(pristineValues)) {
         return draftStore.remove(draftId);
       }
@@ -45,7 +47,13 @@ export function useDraftAutosave<Values extends FieldValues>(
     return subscribeToForm({
       formState: { values: true },
       callback: ({ values }) => {
-        storeValues(values).then(
+        const json = JSON.stringify(values);
+        // A field that loses focus also reports, even as the screen closes after a save.
+        if (isRemoved.current || json === lastJson.current) {
+          return;
+        }
+        lastJson.current = json;
+        storeValues(json).then(
           () => setHasWriteFailed(false),
           () => setHasWriteFailed(true),
         );
@@ -68,9 +76,11 @@ export function useDraftAutosave<Values extends FieldValues>(
     [navigation, draftStore, draftId, hasWriteFailed, t],
   );
 
-  // A draft that remains in storage loses nothing, so the failure is not shown.
-  const removeDraft = (): Promise<void> =>
-    draftStore.remove(draftId).catch((error: unknown) => reportError(error, 'removeDraft'));
+  function removeDraft(): Promise<void> {
+    isRemoved.current = true;
+    // A draft that remains in storage loses nothing, so the failure is not shown.
+    return draftStore.remove(draftId).catch((error: unknown) => reportError(error, 'removeDraft'));
+  }
 
   return { baseRevision, hasWriteFailed, removeDraft };
 }

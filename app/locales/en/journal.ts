@@ -94,6 +94,7 @@ export const journal = {
     daysPractised_one: '{{count}} day practised',
     daysPractised_other: '{{count}} days practised',
     ease: 'How easy was it to practise?',
+    easeOption: '{{label}}, ease {{ease, number}} of 5',
     easeError: 'Please choose the one that comes closest.',
     easeLevels: { '1': 'Very hard', '2': 'Hard', '3': 'Mixed', '4': 'Easy', '5': 'Very easy' },
     obstacles: 'Did anything get in the way?',
@@ -126,7 +127,7 @@ export const journal = {
       withdrawing: 'Waiting for a connection to stop sharing',
       pending: 'Shared, without your name or words',
       counted: 'Part of your group’s totals, which can no longer change',
-      notShared: 'Not shared, because your group has ended',
+      notShared: 'Not shared, because you are no longer in a group for this course',
     },
   },
   progress: {

@@ -11,9 +11,9 @@ export const accountScreens: ScreenGroup = {
   open: (
     <>
       <RootStack.Group screenLayout={renderAccountLockLayout}>
-<RootStack.Screen name="Register" component={RegisterScreen} />
-      <RootStack.Screen name="SignIn" component={SignInScreen} />
-</RootStack.Group>
+        <RootStack.Screen name="Register" component={RegisterScreen} />
+        <RootStack.Screen name="SignIn" component={SignInScreen} />
+      </RootStack.Group>
       <RootStack.Screen name="Account" component={AccountScreen} />
       <RootStack.Screen name="ChangeName" component={ChangeNameScreen} />
       <RootStack.Screen name="ChangePassword" component={ChangePasswordScreen} />

@@ -1,5 +1,10 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
-import { allowScreenCaptureAsync, disableAppSwitcherProtectionAsync, enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 import type { DeviceLock } from '../../types/device';
@@ -7,7 +12,9 @@ import type { DeviceLock } from '../../types/device';
 const MAX_BLUR_INTENSITY = 1;
 
 function setSwitcherBlur(isHidden: boolean): Promise<void> {
-  return isHidden ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY) : disableAppSwitcherProtectionAsync();
+  return isHidden
+    ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+    : disableAppSwitcherProtectionAsync();
 }
 
 async function setSecureWindowFlag(isHidden: boolean): Promise<void> {

@@ -1,5 +1,6 @@
 import type { SurveyResponse } from '@stillpond/contract/records/personal';
 import type { Synced } from '@stillpond/contract/records/synced';
+import { getSurveyId } from '@stillpond/contract/rules/recordIds';
 import { z } from 'zod';
 import { create } from 'zustand';
 
@@ -53,12 +54,24 @@ async function sendDueRequest(review: Synced<SurveyResponse>): Promise<void> {
   await saveReceipt(id, { revision, memberId, status });
 }
 
+/** The reviews that can have a request due. Reading by id keeps the launch from listing all keys. */
+function listCandidateIds(): Set<string> {
+  const ids = new Set(Object.keys(useReviewShareStore.getState().receipts));
+  const current = getCurrentCourse();
+  if (current?.group) {
+    for (let week = 1; week <= current.course.weeks; week += 1) {
+      ids.add(getSurveyId({ courseId: current.course.id, run: current.run, week }));
+    }
+  }
+  return ids;
+}
+
 /** Reads the replica and not `surveyStore`, because a deleted review must be withdrawn too. */
 async function sendDueRequests(): Promise<void> {
   await adoptGuestRecords();
   await profileStore.load();
   const scope = getRecordScope();
-  for (const { id } of await scope.replicas.surveys.readAll()) {
+  for (const id of listCandidateIds()) {
     // The person may have stopped sharing, or signed out, during the previous request.
     const review = await scope.replicas.surveys.read(id);
     if (review && scope === getRecordScope()) {

@@ -19,7 +19,9 @@ const REPLACEMENTS: Record<string, string> = {
   '“': '"',
   '”': '"',
 };
-const FOLDED_CHARACTER = new RegExp(`[\\p{Mn}${Object.keys(REPLACEMENTS).join('')}]`, 'gu');
+/** Combining accents, Hebrew points and Arabic vowel marks. */
+const ACCENT_RANGES = '\u0300-\u036f\u05b0-\u05bd\u05c1\u05c2\u064b-\u065f';
+const FOLDED_CHARACTER = new RegExp(`[${ACCENT_RANGES}${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 
 /** An edit makes a new note object, so an entry is never stale. */
 const searchTextCache = new WeakMap<NoteValues, string>();

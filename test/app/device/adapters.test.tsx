@@ -8,6 +8,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import * as Calendar from 'expo-calendar/legacy';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as Network from 'expo-network';
+import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 
@@ -16,6 +17,7 @@ import { emitAppState } from '../rig/systemEvents';
 jest.mock('expo-calendar/legacy');
 jest.mock('expo-local-authentication');
 jest.mock('expo-network');
+jest.mock('expo-screen-capture');
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
   setItemAsync: jest.fn(),
@@ -97,6 +99,16 @@ describe('deviceLock', () => {
       .mockResolvedValue(LocalAuthentication.SecurityLevel[level]);
 
     expect(await deviceLock.isAvailable()).toBe(expected);
+  });
+
+  it.each([true, false])("sets the platform's app switcher protection to %s", async (isHidden) => {
+    const enableProtection = isIos
+      ? ScreenCapture.enableAppSwitcherProtectionAsync
+      : ScreenCapture.preventScreenCaptureAsync;
+
+    await deviceLock.setPreviewHidden(isHidden);
+
+    expect(enableProtection).toHaveBeenCalledTimes(isHidden ? 1 : 0);
   });
 });
 

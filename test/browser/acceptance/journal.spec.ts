@@ -1,7 +1,15 @@
 import { expect, test } from '../rig/fixtures';
-import { EMPTY_JOURNAL_TEXT, getNoteField, openJournalView, saveEditor, writeNote } from '../rig/journal';
+import {
+  EMPTY_JOURNAL_TEXT,
+  getNoteField,
+  openJournalView,
+  saveEditor,
+  writeNote,
+} from '../rig/journal';
 
-test('acceptance 6: a note with mood 4 appears at the top, can be edited, and is deleted after confirming', async ({ phone }) => {
+test('acceptance 6: a note with mood 4 appears at the top, can be edited, and is deleted after confirming', async ({
+  phone,
+}) => {
   const topRow = phone.getByRole('button', { name: /^Today\. / }).first();
   await openJournalView(phone, 'Notes');
   await expect(phone.getByText(EMPTY_JOURNAL_TEXT)).toBeVisible();
@@ -20,7 +28,9 @@ test('acceptance 6: a note with mood 4 appears at the top, can be edited, and is
   await expect(phone.getByText(EMPTY_JOURNAL_TEXT)).toBeVisible();
 });
 
-test('acceptance 7: after a weekly survey with 5 days, the history chart shows that week', async ({ phone }) => {
+test('acceptance 7: after a weekly survey with 5 days, the history chart shows that week', async ({
+  phone,
+}) => {
   await openJournalView(phone, 'Reviews');
   await phone.getByRole('button', { name: 'How is week 1 going?' }).click();
   await phone.getByRole('button', { name: 'Increase Days you practised' }).click({ clickCount: 5 });

@@ -37,3 +37,11 @@ export async function writeNote(
   }
   await saveEditor(phone);
 }
+
+/** Picks a file that holds `content`, on the open "Your journal" screen. */
+export async function importFile(phone: Page, content: string) {
+  const fileChooser = phone.waitForEvent('filechooser');
+  await phone.getByRole('button', { name: 'Import a journal' }).click();
+  const file = { name: 'journal.json', mimeType: 'application/json', buffer: Buffer.from(content) };
+  await (await fileChooser).setFiles(file);
+}

@@ -43,38 +43,37 @@ function NoNotesState({ isSearching }: { isSearching: boolean }): ReactElement {
   );
 }
 
-function NoteListFooter(): ReactElement {
-  const { t } = useTranslation('journal');
-  const navigation = useNavigation();
-
-  return (
-    <View style={styles.footer}>
-      <View style={styles.privacy}>
-        <IconLabel icon="lock-closed" label={t('notes.privacy')} />
-      </View>
-      <BackupStatus onExport={() => navigation.navigate('JournalData')} />
-    </View>
-  );
-}
-
 export function NoteList(): ReactElement {
   const { t } = useTranslation('journal');
+  const navigation = useNavigation();
   const { records, status, retry } = useRecords(noteStore);
   const notes = useMemo(() => sortNotes(records), [records]);
   const [query, setQuery] = useState('');
   const matches = useNoteSearch(notes, query);
   const isSignedIn = useSessionStore(selectIsSignedIn);
+  const isSignInExpired = useSessionStore((session) => session.isSignInExpired);
   const sync = useAsyncAction('syncRecords', () => syncRecords());
   useAnnouncement(matches ? t('notes.matchCount', { count: matches.length }) : undefined);
 
+  // A paused backup goes in the header, because few people reach the end of a long list.
+  const backupStatus = <BackupStatus onExport={() => navigation.navigate('JournalData')} />;
   const header = (
     <View style={styles.header}>
       <WeekStrip notes={notes} />
       {(notes.length > 0 || query !== '') && (
         <SearchField label={t('notes.search')} value={query} onChangeText={setQuery} />
       )}
+      {isSignInExpired && backupStatus}
       <ConflictNotice store={noteStore} />
       <NoteDrafts query={query} />
+    </View>
+  );
+  const footer = (
+    <View style={styles.footer}>
+      <View style={styles.privacy}>
+        <IconLabel icon="lock-closed" label={t('notes.privacy')} />
+      </View>
+      {!isSignInExpired && backupStatus}
     </View>
   );
 
@@ -86,7 +85,7 @@ export function NoteList(): ReactElement {
         renderItem={renderNote}
         ListHeaderComponent={header}
         ListEmptyComponent={<NoNotesState isSearching={matches !== null} />}
-        ListFooterComponent={NoteListFooter}
+        ListFooterComponent={footer}
         onRefresh={isSignedIn ? sync.run : undefined}
         refreshing={sync.isRunning}
       />

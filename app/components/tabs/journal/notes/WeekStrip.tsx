@@ -13,7 +13,7 @@ import { Companion } from '../../../art/Companion';
 import { Text } from '../../../common/text/Text';
 import { MoodPlaceholder } from '../MoodPlaceholder';
 
-const FACE_SIZE = 40;
+const FACE_SIZE = 38;
 /** expo-localization counts weekdays from 1 for Sunday. */
 const MONDAY = 2;
 
@@ -76,5 +76,5 @@ export const WeekStrip = memo(function WeekStrip({
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center' },
+  day: { flex: 1, alignItems: 'center', gap: 2 },
 });

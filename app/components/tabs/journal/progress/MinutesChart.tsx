@@ -72,7 +72,7 @@ export function MinutesChart({ weeks, description }: MinutesChartProps): ReactEl
             barWidth={width / weeks.length - BAR_GAP}
             barBorderRadius={BAR_RADIUS}
             spacing={BAR_GAP}
-            initialSpacing={BAR_GAP / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
             yAxisThickness={0}
@@ -97,7 +97,7 @@ export function MinutesChart({ weeks, description }: MinutesChartProps): ReactEl
 
 const styles = StyleSheet.create({
   // The library draws 10 points of padding above the plot, and an unused label row below it.
-  plot: { height: PLOT_HEIGHT + 10 + spacing.xs, overflow: 'hidden' },
+  plot: { height: PLOT_HEIGHT + 10 + spacing.xs, paddingLeft: BAR_GAP / 2, overflow: 'hidden' },
   barLabel: { marginBottom: spacing.xs },
   axis: { flexDirection: 'row' },
   axisCell: { flex: 1, alignItems: 'center' },

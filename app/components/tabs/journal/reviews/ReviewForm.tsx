@@ -12,13 +12,11 @@ import { saveReview } from '../../../../stores/journal/reviewEditing';
 import { surveyStore } from '../../../../stores/recordStores';
 import type { EditorSource } from '../../../../types/journal';
 import { reviewFormSchema, type ReviewValues } from '../../../../utils/journal/reviewForm';
-import { EASE_LEVELS, getEaseLabel } from '../../../../utils/journal/reviews';
 import { canShareRun } from '../../../../utils/journal/reviewSharing';
-import { ChipGroup } from '../../../common/chips/ChipGroup';
-import { FieldFrame } from '../../../common/fields/FieldFrame';
 import { NumberStepper } from '../../../common/fields/NumberStepper';
 import { EditorPage } from '../editor/EditorPage';
 import { JournalTextField } from '../editor/JournalTextField';
+import { EaseField } from './EaseField';
 import { ObstaclesField } from './ObstaclesField';
 import { ShareField } from './ShareField';
 
@@ -67,14 +65,11 @@ export function ReviewForm({ source, onDraftDiscarded }: ReviewFormProps): React
         control={control}
         name="ease"
         render={({ field, fieldState }) => (
-          <FieldFrame label={t('reviews.ease')} error={fieldState.error?.message}>
-            <ChipGroup<number | null>
-              label={t('reviews.ease')}
-              options={EASE_LEVELS.map((ease) => ({ value: ease, label: getEaseLabel(ease) }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </FieldFrame>
+          <EaseField
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
         )}
       />
       <Controller

@@ -29,7 +29,7 @@ export function ReviewPrompt({ week, tone }: ReviewPromptProps): ReactElement {
       onPress={() => navigation.navigate('ReviewForm', runWeek)}
       style={styles.card}
     >
-      <Companion size={48} mood={4} />
+      <Companion size={44} mood={4} />
       <View style={styles.texts}>
         <ReviewDraftBadge runWeek={runWeek} />
         <Text variant="bodyStrong">
@@ -51,6 +51,11 @@ export function ReviewPrompt({ week, tone }: ReviewPromptProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
   texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });

@@ -1,0 +1,10 @@
+import { tourJournal } from '../journal/tour';
+import { createTourCode, TOUR_TIME } from '../learn/tour';
+import { test } from '../rig/fixtures';
+import { saveScreenshots } from '../rig/screenshot';
+
+test('the journal', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ code: await createTourCode(backend), time: TOUR_TIME });
+
+  await tourJournal(phone, backend.course.id, (name) => saveScreenshots(phone, name));
+});
