@@ -198,12 +198,15 @@ export const journal = {
       profile_other: 'your place in the course',
     },
     importedCounts: 'Added or updated: {{counts}}.',
+    invalidField: 'The first problem is at {{fieldPath}}.',
     problems: {
       wrongFormat:
         'That is not a Stillpond journal. Please choose the .json file that you exported.',
       markdown:
         'That looks like the copy for reading. Please export “A copy for another phone” and choose that file.',
-      damaged: 'That file is damaged or incomplete. Please export it again.',
+      damaged: 'That file is damaged, incomplete or has been edited. Please export it again.',
+      encoding:
+        'Some letters in that file have been lost, perhaps when another program saved it. Please export it again.',
       newerVersion: 'That file is from a newer Stillpond. Please update the app, then try again.',
       tooLarge:
         'That file is too large to be a journal. Please choose the .json file that you exported.',

@@ -13,10 +13,20 @@ const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().min(1) });
 
-export type FileProblem =
-  'wrongFormat' | 'markdown' | 'damaged' | 'newerVersion' | 'tooLarge' | 'unreadable';
+export interface FileRefusal {
+  problem:
+    | 'wrongFormat'
+    | 'markdown'
+    | 'damaged'
+    | 'encoding'
+    | 'newerVersion'
+    | 'tooLarge'
+    | 'unreadable';
+  /** The dotted path of the first invalid field. It never holds the field's value. */
+  fieldPath?: string;
+}
 
-type ReadResult = { archive: RecordArchive } | { problem: FileProblem };
+type ReadResult = { archive: RecordArchive } | FileRefusal;
 
 export function serializeJournal(archive: RecordArchive, exportedAt: Instant): string {
   const content = { format: FORMAT_NAME, version: FORMAT_VERSION, exportedAt, ...archive };
@@ -51,9 +61,14 @@ function parseJournal(text: string): ReadResult {
   if (header.version > FORMAT_VERSION) {
     return { problem: 'newerVersion' };
   }
-  const archive = recordArchiveSchema.safeParse(content).data;
-  const isIntact = archive && hasUniqueIds(archive) && !text.includes(REPLACEMENT_CHARACTER);
-  return isIntact ? { archive } : { problem: 'damaged' };
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    return { problem: 'encoding' };
+  }
+  const { data: archive, error } = recordArchiveSchema.safeParse(content);
+  if (error) {
+    return { problem: 'damaged', fieldPath: error.issues[0]?.path.join('.') };
+  }
+  return hasUniqueIds(archive) ? { archive } : { problem: 'damaged' };
 }
 
 /** Validates all of `file`, so that nothing is imported from a file with one bad record. */

@@ -1,11 +1,6 @@
 import type { Day } from '@stillpond/contract/fields';
 import type { Course } from '@stillpond/contract/records/course';
-import type {
-  Note,
-  PersonalRecord,
-  PracticeSession,
-  SurveyResponse,
-} from '@stillpond/contract/records/personal';
+import type { Note, PersonalRecord, SurveyResponse } from '@stillpond/contract/records/personal';
 import type { Synced } from '@stillpond/contract/records/synced';
 
 import { i18n } from '../../configs/i18n';

@@ -2,7 +2,7 @@ import type { CollectionName } from '@stillpond/contract/records/synced';
 
 import { getServices } from '../../services/appServices';
 import {
-  type FileProblem,
+  type FileRefusal,
   readJournalFile,
   serializeJournal,
 } from '../../services/journal/journalFile';
@@ -12,7 +12,7 @@ import { getToday } from '../clockStore';
 import { useContentStore } from '../contentStore';
 import { getRecordScope } from '../records/recordScopeStore';
 
-export type ImportResult = { changeCounts: Map<CollectionName, number> } | { problem: FileProblem };
+export type ImportResult = { changeCounts: Map<CollectionName, number> } | FileRefusal;
 
 function shareJournalFile(extension: string, mimeType: string, text: string): Promise<void> {
   const name = `stillpond-journal-${getToday()}.${extension}`;

@@ -16,8 +16,6 @@ import { getCurrentCourse } from '../currentCourse';
 import { practiceSessionStore, profileStore, surveyStore } from '../recordStores';
 import { reviewDraftStore } from './draftStores';
 
-const RUN_WEEK_WITHOUT_COURSE: RunWeek = { courseId: null, run: 1, week: 1 };
-
 function createReviewId({ courseId, run, week }: RunWeek): string {
   return courseId === null ? createId() : getSurveyId({ courseId, run, week });
 }
@@ -30,10 +28,8 @@ export async function loadReviewSource(
   const drafts = await reviewDraftStore.load();
   const reviews = surveyStore.getState().listRecords();
   const sessions = practiceSessionStore.getState().listRecords();
-  const current = getCurrentCourse();
 
-  const defaultRunWeek = current ? getCurrentRunWeek(current) : RUN_WEEK_WITHOUT_COURSE;
-  const runWeek = { ...defaultRunWeek, ...target };
+  const runWeek = { ...getCurrentRunWeek(getCurrentCourse()), ...target };
   const review = reviews.find((candidate) => isInRunWeek(candidate, runWeek));
   const values = review ?? createBlankReview(runWeek, countLoggedDays(sessions, runWeek));
   return {

@@ -16,8 +16,10 @@ export function isInRunWeek(record: RunKey & { week: number | null }, runWeek: R
   return isSameRun(record, runWeek) && record.week === runWeek.week;
 }
 
-export function getCurrentRunWeek({ course, run, position }: CurrentCourse): RunWeek {
-  return { courseId: course.id, run, week: position.week };
+export function getCurrentRunWeek(current: CurrentCourse | null): RunWeek {
+  return current
+    ? { courseId: current.course.id, run: current.run, week: current.position.week }
+    : { courseId: null, run: 1, week: 1 };
 }
 
 export function isCurrentRun(runKey: RunKey, current: CurrentCourse | null): boolean {

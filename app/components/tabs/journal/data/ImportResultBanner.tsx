@@ -8,11 +8,13 @@ export function ImportResultBanner({ result }: { result: ImportResult }): ReactE
   const { t } = useTranslation('journal');
 
   if ('problem' in result) {
+    const { problem, fieldPath } = result;
+    const reason = t(`data.problems.${problem}`);
     return (
       <Banner
         tone="error"
         title={t('data.importFailed')}
-        message={t(`data.problems.${result.problem}`)}
+        message={fieldPath ? `${reason} ${t('data.invalidField', { fieldPath })}` : reason}
       />
     );
   }

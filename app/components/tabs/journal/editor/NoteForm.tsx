@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useRecordEditor } from '../../../../hooks/journal/useRecordEditor';
 import { useToday } from '../../../../hooks/useToday';
-import { removeRecord, saveRecord } from '../../../../services/records/recordService';
 import { noteDraftStore } from '../../../../stores/journal/draftStores';
 import { saveNote } from '../../../../stores/journal/noteEditing';
 import { noteStore } from '../../../../stores/recordStores';

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useRecordEditor } from '../../../../hooks/journal/useRecordEditor';
 import { useCurrentCourse } from '../../../../hooks/useCurrentCourse';
-import { removeRecord, saveRecord } from '../../../../services/records/recordService';
 import { reviewDraftStore } from '../../../../stores/journal/draftStores';
 import { saveReview } from '../../../../stores/journal/reviewEditing';
 import { surveyStore } from '../../../../stores/recordStores';
