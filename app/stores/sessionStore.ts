@@ -86,10 +86,6 @@ export function getToken(): Promise<string | null> {
   );
 }
 
-export function replaceToken(token: string): Promise<void> {
-  return replaceSession({ isSignInExpired: false }, token);
-}
-
 /** A member stays a member. */
 export function grantAccess(code: string, token: string): Promise<void> {
   return replaceSession({ access: 'granted', code }, token);
