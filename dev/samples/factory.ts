@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 
 import { normalizeAccessCode } from '@stillpond/contract/rules/accessCode';
+import { normalizeWords } from '@stillpond/server/features/community/normalizeWords';
 import type { DB } from '@stillpond/server/platform/database/schema';
 import { storeMedia, type MediaFormat } from '@stillpond/server/platform/media/mediaFiles';
 import type { Server } from '@stillpond/server/platform/server';
@@ -132,6 +133,37 @@ export class Factory {
   createStaff(fields: Fields<'staff'> = {}): Row<'staff'> {
     const email = `${randomUUID()}@example.org`;
     return this.insertRow('staff', { email, name: 'Maya Brook', role: 'owner', ...fields });
+  }
+
+  async createThread(fields: Fields<'posts'> = {}): Row<'posts'> {
+    return this.insertRow('posts', {
+      title: 'Sleepy in the body scan',
+      body: 'Does anyone else drift off?',
+      createdAt: this.context.clock.now(),
+      authorId: 'authorId' in fields ? fields.authorId : (await this.createMember()).id,
+      ...fields,
+    });
+  }
+
+  createReply(
+    { id: threadId, groupId }: Awaited<Row<'posts'>>,
+    fields: Fields<'posts'> = {},
+  ): Row<'posts'> {
+    return this.createThread({ title: '', body: 'Every time.', threadId, groupId, ...fields });
+  }
+
+  createListedWord(word = createUniqueText()): Row<'listedWords'> {
+    return this.insertRow('listedWords', { word, normalizedWord: normalizeWords(word) });
+  }
+
+  /** `fields` must name the sender, by `memberId` or by `installId`. */
+  createContactMessage(fields: Fields<'contactMessages'>): Row<'contactMessages'> {
+    return this.insertRow('contactMessages', {
+      category: 'practice',
+      body: 'Should I sit up for the body scan?',
+      createdAt: this.context.clock.now(),
+      ...fields,
+    });
   }
 
   private insertRow<Table extends keyof DB>(
