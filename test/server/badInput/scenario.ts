@@ -13,20 +13,29 @@ export async function prepareScenario(server: TestServer, route: Route) {
   const code = await factory.createCode({ courseIds: [courseId], groupId });
   const track = await factory.createTrack({ courseIds: [courseId] });
   const member = await signInAsMember(server, { codeId: code.id });
+  const thread = await factory.createThread({ authorId: member.id });
 
   /** Keyed by the path segment before `:id`. */
   const targetCreators: Record<string, () => Promise<{ id: string }>> = {
+    blocks: () => factory.createMember(),
     blog: () => factory.createBlogPost(),
     codes: async () => code,
+    contact: () => factory.createContactMessage({ memberId: member.id }),
     courses: async () => ({ id: courseId }),
     events: () => factory.createEvent(),
     groups: async () => ({ id: groupId }),
+    inbox: () => factory.createContactMessage({ memberId: member.id }),
     notices: () => factory.createNotice(),
+    posts: () => factory.createThread({ authorId: null, byFacilitator: true }),
     readings: () => factory.createReading(),
+    replies: () => factory.createReply(thread, { authorId: member.id }),
     resources: () => factory.createResource(),
     staff: () => factory.createStaff(),
+    suspensions: async () => member,
+    threads: async () => thread,
     tracks: async () => track,
     wisdom: () => factory.createWisdomItem(),
+    words: () => factory.createListedWord(),
   };
   const targetName = /(\w+)\/:id/.exec(route.path)?.[1];
   const target = targetName ? await targetCreators[targetName]() : track;
@@ -38,6 +47,7 @@ export async function prepareScenario(server: TestServer, route: Route) {
     groupId: fc.constant(groupId),
     // Any other version would soon be stale.
     version: fc.constant(undefined),
+    targetId: fc.constant(thread.id),
     trackId: fc.constant(track.id),
     key: fc.constant(track.audioKey),
     audioKey: fc.constant(track.audioKey),

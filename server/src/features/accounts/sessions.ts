@@ -3,6 +3,7 @@ import type { MemberSession } from '@stillpond/contract/routes/accounts';
 import { issueToken } from '../../platform/auth/tokens';
 import type { Database } from '../../platform/database/database';
 import { admitInstall } from '../access/admissions';
+import { transferGuestMessages } from '../contact/senders';
 import type { MemberRow } from './members';
 
 interface InstallReference {
@@ -19,6 +20,7 @@ export async function createMemberSession(
   now: Date,
 ): Promise<MemberSession> {
   const installId = secret ? await admitInstall(db, secret, member.codeId) : rowId;
+  if (installId !== null) await transferGuestMessages(db, installId, member.id);
   const accessCode = await db
     .selectFrom('accessCodes')
     .select('code')
