@@ -1,1 +1,30 @@
-export const contact = {} as const;
+export const contact = {
+  title: 'Contact',
+  views: {
+    write: 'Write',
+    messages: 'Your messages',
+    unread: 'Your messages ({{unreadCount, number}} new)',
+  },
+  introduction: 'Only facilitators read what you write here.',
+  replyTime: 'We usually reply within {{replyTime}}.',
+  notForEmergencies: 'This is not for emergencies.',
+  categoryLabel: 'What is it about?',
+  categories: { practice: 'Practice', experience: 'Experience', information: 'Information' },
+  categoryHints: {
+    practice: 'How to do a practice, or how to fit it in.',
+    experience: 'Something that came up, in practice or in your day.',
+    information: 'Dates, places, the app or anything else.',
+  },
+  bodyLabel: 'Your message',
+  send: 'Send',
+  sent: 'Your message is sent',
+  statuses: { open: 'Open', answered: 'Answered', closed: 'Closed' },
+  answerFrom: 'Answer from {{name}}',
+  answer: 'Answer from a facilitator',
+  newAnswer: 'New',
+  emptyTitle: 'No messages yet',
+  emptyMessage: 'What you send appears here, with its answer. No question is too small.',
+  write: 'Write a message',
+  signInExpired: 'Your sign-in has ended. Sign in again to see your earlier messages.',
+  signIn: 'Sign in',
+} as const;
