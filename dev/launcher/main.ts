@@ -1,18 +1,17 @@
 // npm run dev [-- --reset] [-- --no-app]
 import { parseArgs } from 'node:util';
 
-import { migrateDatabase } from '@stillpond/server/migrations/migrate';
-import { parseConfig, type Config } from '@stillpond/server/platform/config';
+import { parseConfig } from '@stillpond/server/platform/config';
 import { OperatorError } from '@stillpond/server/platform/errors';
 import { exitWithError } from '@stillpond/server/platform/exit';
 
 import { Mailbox } from '../mailbox/mailbox';
 import { serveMailboxPage } from '../mailbox/mailboxPage';
-import { addSampleData, SAMPLE_CODES } from '../samples/addSampleData';
+import { SAMPLE_CODES } from '../samples/addSampleData';
 import { SAMPLE_MEMBER } from '../samples/members';
-import { SAMPLE_OWNER } from '../samples/teaching';
+import { SAMPLE_GROUP_CODE, SAMPLE_OWNER } from '../samples/teaching';
+import { prepareDevDatabase } from './devDatabase';
 import { getDevPorts, type DevPorts } from './ports';
-import { createDatabaseIfMissing, dropDatabase } from './postgres';
 import { buildDevSettings } from './settings';
 import { waitForUrl } from './waitForUrl';
 import { Watchers } from './watchers';
@@ -31,9 +30,8 @@ async function launch(): Promise<void> {
   await serveMailboxPage(mailbox, ports.mailbox);
 
   const settings = buildDevSettings(ports, mailbox.smtpUrl);
-  const config = parseConfig(settings);
-  if (flags.reset) await dropDatabase(config.databaseUrl);
-  await prepareDatabase(config);
+  console.log('Preparing the database…');
+  await prepareDevDatabase(parseConfig(settings), flags);
 
   watchers.startServer(settings);
   watchers.startConsole();
@@ -41,13 +39,6 @@ async function launch(): Promise<void> {
   await waitForUrl(`http://127.0.0.1:${ports.api}/admin/`);
   if (hasApp) await waitForUrl(`http://127.0.0.1:${ports.app}/status`);
   printSummary(ports, hasApp);
-}
-
-async function prepareDatabase(config: Config): Promise<void> {
-  await createDatabaseIfMissing(config.databaseUrl);
-  console.log('Preparing the database…');
-  await migrateDatabase(config.databaseUrl);
-  await addSampleData(config);
 }
 
 function printSummary(ports: DevPorts, hasApp: boolean): void {
@@ -60,6 +51,7 @@ Stillpond is running, and reloads on edits. Press Ctrl-C to stop.
   Mailbox  http://localhost:${ports.mailbox}
 
   Access code    ${SAMPLE_CODES.oneCourse} (one course), ${SAMPLE_CODES.allCourses} (all three)
+                 ${SAMPLE_GROUP_CODE} (a taught group)
   Member         ${SAMPLE_MEMBER.email} / ${SAMPLE_MEMBER.password}
   Console owner  ${SAMPLE_OWNER.email} / ${SAMPLE_OWNER.password}
 `);

@@ -1,11 +1,11 @@
-// Run after changing a migration: npx tsx dev/scripts/generateDatabaseTypes.ts
+// Run after changing a migration: npm run db:types
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { migrateDatabase } from '@stillpond/server/migrations/migrate';
 import { PROJECT_DIRECTORY } from '@stillpond/server/paths';
 import { exitWithError } from '@stillpond/server/platform/exit';
-import { generate, PostgresDialect } from 'kysely-codegen';
+import { generate, getDialect } from 'kysely-codegen';
 import { format, resolveConfig } from 'prettier';
 
 import { createTemporaryDatabase } from '../launcher/postgres';
@@ -27,7 +27,7 @@ const COLUMN_TYPES = {
 
 async function generateSource(databaseUrl: string): Promise<string> {
   await migrateDatabase(databaseUrl);
-  const dialect = new PostgresDialect({ dateParser: 'string' });
+  const dialect = getDialect('postgres', { dateParser: 'string' });
   const db = await dialect.introspector.connect({ connectionString: databaseUrl, dialect });
   return generate({
     db,
