@@ -5,8 +5,13 @@ import { ApiError, OperatorError } from './errors';
 
 /** Ends a process that could not start or finish: with a sentence if the cause is a known one. */
 export function exitWithError(error: unknown): never {
-  const isExplained = error instanceof OperatorError || error instanceof ApiError;
-  const message = isExplained ? error.message : describeConnectionFailure(error);
-  process.stderr.write(`${message ?? inspect(error)}\n`);
+  process.stderr.write(`${describeError(error)}\n`);
   process.exit(1);
+}
+
+function describeError(error: unknown): string {
+  if (error instanceof OperatorError || error instanceof ApiError) return error.message;
+  // A failed system call's message names the path and the cause, and its stack adds nothing.
+  const isSystemError = error instanceof Error && 'syscall' in error;
+  return describeConnectionFailure(error) ?? (isSystemError ? error.message : inspect(error));
 }

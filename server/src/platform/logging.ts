@@ -14,7 +14,7 @@ interface LoggedError {
 }
 
 /** Every other field of a log entry is dropped, so user text cannot be logged by accident. */
-const LOGGED_FIELDS = ['req', 'err', 'status', 'errorCode', 'durationMs', 'job', 'count'];
+const LOGGED_FIELDS = ['req', 'err', 'status', 'errorCode', 'job', 'count'];
 
 /** Identifiers only. PostgreSQL's `detail` and SMTP's `response` quote user text. */
 const LOGGED_ERROR_FIELDS = ['code', 'syscall', 'table', 'column', 'constraint', 'responseCode'];

@@ -29,6 +29,7 @@ describe('a file', () => {
     ['bytes=0-1', '01', 'bytes 0-1/10'],
     ['bytes=7-', '789', 'bytes 7-9/10'],
     ['bytes=-2', '89', 'bytes 8-9/10'],
+    ['bytes=-99', '0123456789', 'bytes 0-9/10'],
     ['bytes=8-99', '89', 'bytes 8-9/10'],
   ])('is served in the range %s', async (range, expectedBody, expectedRange) => {
     const response = await guest.send(mediaRoutes.getFile, { params, headers: { range } });

@@ -100,6 +100,16 @@ describe('a repeated import', () => {
     expect(await listRows('readings')).toEqual([]);
   });
 
+  test('adds nothing to a course that a teacher deleted', async () => {
+    await server.factory.createCourse({ name: 'My own' });
+    await db.deleteFrom('blogPosts').execute();
+    await db.deleteFrom('courses').where('name', '=', 'Calm').execute();
+
+    const summary = await importSample({ 'blog/new.md': TEXT_FILES['blog/week-1.md'] });
+
+    expect(summary.createdCount).toBe(0);
+  });
+
   test('starts afresh once every course has been deleted', async () => {
     for (const table of ['tracks', 'readings', 'blogPosts', 'courses'] as const) {
       await db.deleteFrom(table).execute();

@@ -1,17 +1,12 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
-import { PROJECT_DIRECTORY } from '@stillpond/server/paths';
 import { expect, test } from 'vitest';
 
 import { replaceInFile, writeSamplePack } from '../packs/samplePack';
+import { runAdminCommand } from '../rig/adminCommand';
 import { createDeployment } from '../rig/deployment';
 
 async function runImport(directory: string) {
   const { DATABASE_URL, MEDIA_DIR } = (await createDeployment()).settings;
-  const args = ['--import=tsx', 'server/src/cli.ts', 'import', directory];
-  const options = { cwd: PROJECT_DIRECTORY, env: { DATABASE_URL, MEDIA_DIR } };
-  return promisify(execFile)(process.execPath, args, options);
+  return runAdminCommand({ DATABASE_URL, MEDIA_DIR }, ['import', directory]);
 }
 
 test("import prints its progress, a summary and the pack's notice", async () => {

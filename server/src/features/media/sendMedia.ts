@@ -37,6 +37,8 @@ export async function sendMedia(
 
 /** As HTTP allows, a header that is malformed or asks for several ranges gets the whole file. */
 function selectRange(header: string, size: number): Range | undefined {
+  // range-parser would refuse a suffix that is longer than the file.
+  if (Number(/^bytes=-(\d+)$/.exec(header)?.[1]) > size) return { start: 0, end: size - 1 };
   const ranges = parseRange(size, header, { combine: true });
   if (ranges === UNSATISFIABLE_RANGE) {
     throw new ApiError('range_not_satisfiable', 'That range is outside the file.', {

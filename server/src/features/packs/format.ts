@@ -133,6 +133,5 @@ export interface PackEntry<Fields> {
   fields: Fields;
 }
 
-export type Pack = { directory: string; manifest: PackManifest } & {
-  [Table in PackTable]: PackEntry<PackFields<Table>>[];
-};
+export type PackEntries = { [Table in PackTable]: PackEntry<PackFields<Table>>[] };
+export type Pack = PackEntries & { directory: string; manifest: PackManifest };

@@ -1,104 +1,56 @@
-import type { CourseWeek, Practice } from '@stillpond/contract/records/course';
-
 import type { MediaFile } from '../../platform/media/mediaFiles';
-import type { Pack, PackEntry, PackPractice, PackPublication, PackWeek } from './format';
-import type { RecordImporter } from './recordImporter';
+import {
+  PACK_TABLES,
+  type PackEntries,
+  type PackEntry,
+  type PackPublication,
+  type PackTable,
+} from './format';
+import { FIELD_IMPORTERS, type ImportLinks } from './importFields';
+import type { PackRecord, RecordImporter } from './recordImporter';
 
-type IdsBySlug = Map<string, string>;
-
-/**
- * Turns slugs into ids and file names into media keys. What depends only on a course or track
- * that a teacher has deleted is left out.
- */
 export async function importLibrary(
   importer: RecordImporter,
-  pack: Pack,
+  pack: PackEntries,
   mediaFiles: Map<string, MediaFile>,
 ): Promise<void> {
+  // Courses and tracks refer to each other, so their ids are settled before either is written.
   const courseIds = await importer.resolveIds('courses', pack.courses);
-  const resolveCourses = (slugs: string[]): string[] =>
-    slugs.flatMap((slug) => courseIds.get(slug) ?? []);
+  const entries = omitOrphans(pack, courseIds);
+  const trackIds = await importer.resolveIds('tracks', entries.tracks);
+  const links = { courseIds, trackIds, mediaFiles };
+  for (const table of PACK_TABLES) {
+    await importer.importRecords(table, buildRecords(table, entries, links));
+  }
+}
+
+/** Leaves out what belongs only to courses that a teacher has deleted. */
+function omitOrphans(pack: PackEntries, courseIds: Map<string, string>): PackEntries {
   const hasCourse = ({ fields }: PackEntry<{ courses: string[] }>): boolean =>
-    resolveCourses(fields.courses).length > 0;
-  const tracks = pack.tracks.filter(hasCourse);
-  const trackIds = await importer.resolveIds('tracks', tracks);
-  const blogPosts = pack.blogPosts.filter(({ fields }) => courseIds.has(fields.course));
-
-  await importer.importRecords(
-    'courses',
-    pack.courses.map(({ slug, fields: { weeks, weekCount = weeks.length, ...fields } }) => {
-      const plan = JSON.stringify(weeks.map((week) => resolveWeek(week, trackIds)));
-      return { slug, values: { ...fields, id: courseIds.get(slug), weeks: weekCount, plan } };
-    }),
-  );
-  await importer.importRecords(
-    'tracks',
-    buildRecords(tracks, ({ courses, audio, body, ...fields }, slug) => ({
-      ...fields,
-      id: trackIds.get(slug),
-      courseIds: resolveCourses(courses),
-      audioKey: getRequired(mediaFiles, audio).key,
-      durationSec: getRequired(mediaFiles, audio).durationSec ?? 0,
-      script: body,
-    })),
-  );
-  await importer.importRecords(
-    'readings',
-    buildRecords(pack.readings.filter(hasCourse), ({ courses, body, ...fields }) => ({
-      ...fields,
-      courseIds: resolveCourses(courses),
-      bodyMarkdown: body,
-    })),
-  );
-  await importer.importRecords(
-    'blogPosts',
-    buildRecords(blogPosts, ({ course, body, ...fields }) => ({
-      ...fields,
-      courseId: getRequired(courseIds, course),
-      bodyMarkdown: body,
-    })),
-  );
-  await importer.importRecords(
-    'wisdomItems',
-    buildRecords(pack.wisdomItems, ({ image, ...fields }) => ({
-      ...fields,
-      imageKey: image && getRequired(mediaFiles, image).key,
-    })),
-  );
-  await importer.importRecords(
-    'resources',
-    buildRecords(pack.resources, (fields) => fields),
-  );
+    fields.courses.some((slug) => courseIds.has(slug));
+  return {
+    ...pack,
+    tracks: pack.tracks.filter(hasCourse),
+    readings: pack.readings.filter(hasCourse),
+    blogPosts: pack.blogPosts.filter(({ fields }) => courseIds.has(fields.course)),
+  };
 }
 
-function buildRecords<Fields extends PackPublication, Values>(
-  entries: PackEntry<Fields>[],
-  buildValues: (fields: Omit<Fields, keyof PackPublication>, slug: string) => Values,
-): { slug: string; values: Values; publication: PackPublication }[] {
-  return entries.map(({ slug, fields: { draft, publishedAt, ...fields } }) => ({
-    slug,
-    values: buildValues(fields, slug),
-    publication: { draft, publishedAt },
-  }));
-}
-
-function resolveWeek(week: PackWeek, trackIds: IdsBySlug): CourseWeek {
-  const assignments = week.assignments.flatMap((assignment) => {
-    const practice = resolvePractice(assignment.practice, trackIds);
-    const shorter = resolvePractice(assignment.shorter, trackIds);
-    return practice ? [{ days: assignment.days, practice, shorter: shorter ?? practice }] : [];
+function buildRecords<Table extends PackTable>(
+  table: Table,
+  entries: PackEntries,
+  links: ImportLinks,
+): PackRecord<Table>[] {
+  const settledIds: Partial<Record<PackTable, Map<string, string>>> = {
+    courses: links.courseIds,
+    tracks: links.trackIds,
+  };
+  return entries[table].map(({ slug, fields }) => {
+    const { draft, publishedAt } = fields as PackPublication;
+    return {
+      slug,
+      values: { ...FIELD_IMPORTERS[table](fields, links), id: settledIds[table]?.get(slug) },
+      publication: table === 'courses' ? undefined : { draft, publishedAt },
+    };
   });
-  return { ...week, assignments };
-}
-
-function resolvePractice(practice: PackPractice, trackIds: IdsBySlug): Practice | null {
-  if ('minutes' in practice) return { kind: 'unguided', minutes: practice.minutes };
-  const trackId = trackIds.get(practice.track);
-  return trackId ? { kind: 'track', trackId } : null;
-}
-
-function getRequired<Value>(map: Map<string, Value>, key: string): Value {
-  const value = map.get(key);
-  if (value === undefined) throw new Error(`Pack reference "${key}" was not resolved`);
-  return value;
 }

@@ -15,7 +15,7 @@ const PRIVACY_MARKDOWN = `This app is run by your course provider, on a server t
 
 ## Without an account
 
-Your notes, practice history and reviews stay on your phone. The server holds only a random identifier for your copy of the app, the access code that you used, and any messages that you send through Contact.
+Your notes, practice history and reviews stay on your phone. The server holds only a random identifier for your copy of the app, the access code that you used, any messages that you send through Contact, and any review figures that you choose to share.
 
 ## With an account
 
