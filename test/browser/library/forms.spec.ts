@@ -96,3 +96,17 @@ test('a save with an expired session finishes after signing in', async ({
     .poll(() => fetchReading(emptyBackend))
     .toMatchObject({ bodyMarkdown: 'Typed before the session ended' });
 });
+
+test('a web address that is typed without https:// is accepted', async ({
+  emptyBackend: server,
+  openConsole,
+}) => {
+  const page = await openConsole({ server });
+  await page.goto('/admin/#/resources/create');
+  await getTextbox(page, 'Title').fill('Our website');
+  await getTextbox(page, 'Web address').fill('www.example.org/courses');
+
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('row', { name: 'Our website' })).toContainText('www.example.org');
+});

@@ -4,7 +4,7 @@ import { useFormContext } from 'react-hook-form';
 
 const URL_WITHOUT_SCHEME = /^[\w-]+(\.[\w-]+)+([/?#]|$)/;
 
-/** A web address. On blur, "example.org" becomes "https://example.org". */
+/** A web address. On blur or Enter, "example.org" becomes "https://example.org". */
 export function UrlInput(props: TextInputProps): ReactElement {
   const { getValues, setValue } = useFormContext<Record<string, string | null | undefined>>();
 
@@ -14,5 +14,15 @@ export function UrlInput(props: TextInputProps): ReactElement {
     setValue(props.source, `https://${text}`, { shouldDirty: true, shouldValidate: true });
   }
 
-  return <TextInput type="url" placeholder="https://" onBlur={addMissingScheme} {...props} />;
+  return (
+    <TextInput
+      type="url"
+      placeholder="https://"
+      onBlur={addMissingScheme}
+      onKeyDown={({ key }) => {
+        if (key === 'Enter') addMissingScheme();
+      }}
+      {...props}
+    />
+  );
 }
