@@ -1,13 +1,18 @@
+import { createWriteStream } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+
 import { registerAacEncoder } from '@mediabunny/aac-encoder';
 import {
   Conversion,
   type ConversionAudioOptions,
-  FilePathTarget,
   type Input,
   type InputAudioTrack,
   Mp4OutputFormat,
   Output,
   Quality,
+  StreamTarget,
+  type StreamTargetChunk,
 } from 'mediabunny';
 import pLimit from 'p-limit';
 
@@ -26,11 +31,21 @@ export function compressToAac(input: Input, outputPath: string): Promise<void> {
   return runExclusively(async () => {
     const output = new Output({
       format: new Mp4OutputFormat({ fastStart: 'reserve' }),
-      target: new FilePathTarget(outputPath, { chunkSize: WRITE_CHUNK_BYTES }),
+      target: await createFileTarget(outputPath),
     });
     const conversion = await Conversion.init({ input, output, audio: getAudioOptions, tags: {} });
     await conversion.execute();
   });
+}
+
+/** Mediabunny's `FilePathTarget` ignores short writes, so a full disk would truncate the file. */
+async function createFileTarget(filePath: string): Promise<StreamTarget> {
+  await writeFile(filePath, '');
+  const writable = new WritableStream<StreamTargetChunk>({
+    write: ({ data, position }) =>
+      pipeline([data], createWriteStream(filePath, { flags: 'r+', start: position })),
+  });
+  return new StreamTarget(writable, { chunked: true, chunkSize: WRITE_CHUNK_BYTES });
 }
 
 async function getAudioOptions(track: InputAudioTrack): Promise<ConversionAudioOptions> {
