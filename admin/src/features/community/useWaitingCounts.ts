@@ -1,3 +1,5 @@
+import { useWaitingMessages, useWaitingReports } from './waitingSources';
+
 export interface WaitingCounts {
   inbox: number;
   reports: number;
@@ -5,5 +7,5 @@ export interface WaitingCounts {
 
 /** The numbers of open messages and unreviewed reports, for the sidebar's badges. */
 export function useWaitingCounts(): WaitingCounts {
-  return { inbox: 0, reports: 0 };
+  return { inbox: useWaitingMessages().total, reports: useWaitingReports().total };
 }

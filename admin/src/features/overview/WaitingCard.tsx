@@ -8,11 +8,12 @@ import { LoadingState } from '../../components/LoadingState';
 import { RetryState } from '../../components/RetryState';
 import { SectionCard } from '../../components/SectionCard';
 import { formatTimeAgo } from '../../utils/format';
+import { useWaitingMessages, useWaitingReports } from '../community/waitingSources';
 import { useWaitingDrafts } from './useWaitingDrafts';
 import type { WaitingItem, WaitingSource } from './waitingItems';
 
 export function WaitingCard(): ReactElement {
-  const sources = [useWaitingDrafts()];
+  const sources = [useWaitingMessages(), useWaitingReports(), useWaitingDrafts()];
   return (
     <SectionCard title="Waiting for you">
       <WaitingList sources={sources} />

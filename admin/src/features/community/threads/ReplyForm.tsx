@@ -1,0 +1,37 @@
+import { staffThreadRoutes } from '@stillpond/contract/routes/admin/threads';
+import { type ReactElement, useState } from 'react';
+import { useNotify } from 'react-admin';
+
+import { useRouteMutation } from '../../../api/routeHooks';
+import { ParagraphInput } from '../../../components/form/ParagraphInput';
+import { SchemaForm } from '../../../components/form/SchemaForm';
+import { SectionCard } from '../../../components/SectionCard';
+import { SendBar } from '../SendBar';
+
+export function ReplyForm({ threadId }: { threadId: string }): ReactElement {
+  const notify = useNotify();
+  const { mutateAsync: createReply } = useRouteMutation(staffThreadRoutes.reply);
+  // A retry reuses the id, so it cannot post twice. A new id also empties the form.
+  const [replyId, setReplyId] = useState(() => crypto.randomUUID());
+  return (
+    <SchemaForm
+      key={replyId}
+      schema={staffThreadRoutes.reply.body}
+      defaultValues={{ body: '' }}
+      onSubmit={async ({ body }) => {
+        await createReply({ params: { id: threadId }, body: { id: replyId, body } });
+        notify('Posted.');
+        setReplyId(crypto.randomUUID());
+      }}
+    >
+      <SectionCard>
+        <ParagraphInput
+          source="body"
+          label="Your reply"
+          helperText="Members see it under your name, marked as a facilitator."
+        />
+        <SendBar label="Post the reply" />
+      </SectionCard>
+    </SchemaForm>
+  );
+}
