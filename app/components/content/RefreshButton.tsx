@@ -1,22 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useContentRefresh } from '../../hooks/useContentRefresh';
-import { IconButton } from '../common/buttons/IconButton';
+import { RefreshIconButton } from '../common/buttons/RefreshIconButton';
 
-/** Does what pull to refresh does, for people who cannot drag. */
 export function RefreshButton(): ReactElement {
-  const { t } = useTranslation();
   const { isRefreshing, refresh } = useContentRefresh();
-
-  return (
-    <IconButton
-      icon="refresh"
-      iconSize={22}
-      color="textMuted"
-      label={t('actions.refresh')}
-      loading={isRefreshing}
-      onPress={refresh}
-    />
-  );
+  return <RefreshIconButton refreshing={isRefreshing} onRefresh={refresh} />;
 }

@@ -6,9 +6,9 @@ import { deletePost } from '../../services/communityService';
 import { blockMember, removeFeedThread } from '../../stores/community/feedStore';
 import type { ThreadStore } from '../../stores/community/threadStore';
 import { isThread } from '../../utils/posts';
-import { showToast } from '../../utils/toast';
 import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
 import { useConfirm } from '../useConfirm';
+import type { CloseSheet } from './usePostSheet';
 
 interface PostActions {
   deletion: AsyncAction;
@@ -16,14 +16,13 @@ interface PostActions {
 }
 
 /** Each action asks first, and leaves the screen if it takes the open thread away. */
-export function usePostActions(post: Post, store: ThreadStore, onDone: () => void): PostActions {
-  const { t } = useTranslation(['community', 'common']);
+export function usePostActions(post: Post, store: ThreadStore, onDone: CloseSheet): PostActions {
+  const { t } = useTranslation('community');
   const navigation = useNavigation();
   const confirm = useConfirm();
 
   function removePosts(isRemoved: (post: Post) => boolean): void {
     const { thread, replies } = store.getState();
-    onDone();
     for (const { id } of replies.filter(isRemoved)) {
       store.applyEvent({ type: 'replyRemoved', replyId: id });
     }
@@ -38,14 +37,14 @@ export function usePostActions(post: Post, store: ThreadStore, onDone: () => voi
     const isConfirmed = await confirm({
       title: t(`deletion.${type}Title`),
       message: t(`deletion.${type}Message`),
-      confirmLabel: t('common:actions.delete'),
+      confirmLabel: t(`deletion.${type}Confirm`),
       destructive: true,
     });
     if (isConfirmed) {
       await deletePost(post);
       removeFeedThread(post.id);
       removePosts(({ id }) => id === post.id);
-      showToast(t('deletion.done'));
+      onDone(t('deletion.done'));
     }
   });
 
@@ -60,7 +59,7 @@ export function usePostActions(post: Post, store: ThreadStore, onDone: () => voi
     if (isConfirmed) {
       await blockMember(blockedId);
       removePosts(({ authorId }) => authorId === blockedId);
-      showToast(t('blocking.done', { name }));
+      onDone(t('blocking.done', { name }));
     }
   });
 

@@ -102,8 +102,10 @@ export const community = {
   deletion: {
     threadTitle: 'Delete this thread?',
     threadMessage: 'The thread and its replies will be deleted for everyone.',
+    threadConfirm: 'Delete thread',
     replyTitle: 'Delete this reply?',
     replyMessage: 'It will be deleted for everyone.',
+    replyConfirm: 'Delete reply',
     done: 'Your post is deleted',
   },
   report: {

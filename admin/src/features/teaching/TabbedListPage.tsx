@@ -1,12 +1,13 @@
-import { Button, Tab, Tabs } from '@mui/material';
+import { Button } from '@mui/material';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 
 import { ListCard, type ListCardProps } from '../../components/list/ListCard';
 import { Page } from '../../components/Page';
+import { PageTabs } from '../../components/PageTabs';
 import { useResourceName } from '../../components/useResourceName';
 
-const TAB_LABELS = { groups: 'Groups', codes: 'Codes', notices: 'Notices' };
+const TAB_LABELS = { '/groups': 'Groups', '/codes': 'Codes', '/notices': 'Notices' };
 
 interface TabbedListPageProps extends ListCardProps {
   subtitle: string;
@@ -30,11 +31,11 @@ export function TabbedListPage({
         </Button>
       }
     >
-      <Tabs value={resource} aria-label="Groups, codes and notices">
-        {Object.entries(TAB_LABELS).map(([name, label]) => (
-          <Tab key={name} component={Link} to={`/${name}`} value={name} label={label} />
-        ))}
-      </Tabs>
+      <PageTabs
+        label="Groups, codes and notices"
+        labelsByPath={TAB_LABELS}
+        currentPath={`/${resource}`}
+      />
       <ListCard {...listProps} />
     </Page>
   );

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useDraftForm } from '../../../hooks/community/useDraftForm';
+import type { CloseSheet } from '../../../hooks/community/usePostSheet';
 import { updatePost } from '../../../services/communityService';
 import { guardRequest } from '../../../stores/community/memberAccess';
 import type { ThreadStore } from '../../../stores/community/threadStore';
 import { isThread } from '../../../utils/posts';
-import { showToast } from '../../../utils/toast';
 import { FormTextField } from '../../common/fields/FormTextField';
 import { DraftActions } from '../drafts/DraftActions';
 
@@ -19,7 +19,7 @@ const formSchema = z.object({ title: threadTitleSchema.optional(), body: postBod
 interface EditPostFormProps {
   post: Post;
   store: ThreadStore;
-  onDone: () => void;
+  onDone: CloseSheet;
 }
 
 export function EditPostForm({ post, store, onDone }: EditPostFormProps): ReactElement {
@@ -35,8 +35,7 @@ export function EditPostForm({ post, store, onDone }: EditPostFormProps): ReactE
           ? { type: 'threadSaved', thread: savedPost }
           : { type: 'replySaved', reply: savedPost },
       );
-      onDone();
-      showToast(t(savedPost.status === 'hidden' ? 'held' : 'edit.saved'));
+      onDone(t(savedPost.status === 'hidden' ? 'held' : 'edit.saved'));
     },
   });
   const fieldProps = { control: form.control, readOnly: submission.isSubmitting };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { usePostActions } from '../../../hooks/community/usePostActions';
+import type { CloseSheet } from '../../../hooks/community/usePostSheet';
 import type { ThreadStore } from '../../../stores/community/threadStore';
 import { useSessionStore } from '../../../stores/sessionStore';
 import { getAuthorName } from '../../../utils/posts';
@@ -15,7 +16,7 @@ import { ReportForm } from './ReportForm';
 interface PostSheetProps {
   post: Post;
   store: ThreadStore;
-  onClose: () => void;
+  onClose: CloseSheet;
 }
 
 /** A post's options, and the form that one of them opens. It is open while it is mounted. */
@@ -33,7 +34,7 @@ export function PostSheet({ post, store, onClose }: PostSheetProps): ReactElemen
   };
 
   return (
-    <BottomSheet title={titles[view]} visible onClose={onClose}>
+    <BottomSheet title={titles[view]} visible onClose={() => onClose()}>
       {view === 'edit' && <EditPostForm post={post} store={store} onDone={onClose} />}
       {view === 'report' && <ReportForm post={post} onDone={onClose} />}
       {view === 'options' && isOwn && (

@@ -7,9 +7,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import type { CloseSheet } from '../../../hooks/community/usePostSheet';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { reportPost } from '../../../services/communityService';
-import { showToast } from '../../../utils/toast';
 import { SubmitButton } from '../../account/SubmitButton';
 import { Banner } from '../../common/banner/Banner';
 import { FieldFrame } from '../../common/fields/FieldFrame';
@@ -18,7 +18,7 @@ import { RadioGroup } from '../../common/rows/RadioGroup';
 
 interface ReportFormProps {
   post: Post;
-  onDone: () => void;
+  onDone: CloseSheet;
 }
 
 export function ReportForm({ post, onDone }: ReportFormProps): ReactElement {
@@ -32,8 +32,7 @@ export function ReportForm({ post, onDone }: ReportFormProps): ReactElement {
   const reason = useController({ control: form.control, name: 'reason' });
   const submission = useFormSubmit(form, async (values) => {
     await reportPost(post, values);
-    onDone();
-    showToast(t('report.done'));
+    onDone(t('report.done'));
   });
 
   function openHelp(): void {

@@ -12,6 +12,7 @@ import { PostSheet } from '../../../components/community/thread/PostSheet';
 import { ReplyComposer } from '../../../components/community/thread/ReplyComposer';
 import { ThreadView } from '../../../components/community/thread/ThreadView';
 import { useLiveThread } from '../../../hooks/community/useLiveThread';
+import { usePostSheet } from '../../../hooks/community/usePostSheet';
 import type { RootScreenProps } from '../../../types/navigation/root';
 
 export function ThreadScreen({ route, navigation }: RootScreenProps<'Thread'>): ReactElement {
@@ -20,7 +21,7 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<'Thread'>): 
   const liveThread = useLiveThread(threadId);
   const { store, replies, remoteData } = liveThread;
   const listRef = useRef<FlashListRef<Post>>(null);
-  const [selectedPost, setSelectedPost] = useState<Post | null>(null);
+  const { selectedPost, openSheet, closeSheet } = usePostSheet();
   const [sentReplyId, setSentReplyId] = useState<string | null>(null);
 
   useEffect(() => {
@@ -59,10 +60,8 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<'Thread'>): 
       }
       footer={<ReplyComposer threadId={threadId} replies={replies} onSent={showSentReply} />}
     >
-      <ThreadView liveThread={liveThread} listRef={listRef} onOpenOptions={setSelectedPost} />
-      {selectedPost && (
-        <PostSheet post={selectedPost} store={store} onClose={() => setSelectedPost(null)} />
-      )}
+      <ThreadView liveThread={liveThread} listRef={listRef} onOpenOptions={openSheet} />
+      {selectedPost && <PostSheet post={selectedPost} store={store} onClose={closeSheet} />}
     </Subpage>
   );
 }
