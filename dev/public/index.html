@@ -19,6 +19,16 @@
         display: flex;
       }
 
+      /*
+       * A covered screen keeps its layout, as it does on a phone. Under the navigator's
+       * `display: none`, FlashList measures each row as zero and so builds all of them.
+       * https://github.com/Shopify/flash-list/issues/2231
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* In a wide window the body is the phone's screen. `contain` keeps dialogs inside it. */
       @media (min-width: 600px) {
         html {

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { createSampleJournal } from '../../fakeServer/sampleJournal';
 import { createTourCode, TOUR_TIME } from '../learn/tour';
 import { expectAccessible } from '../rig/accessibility';
 import { expect, test } from '../rig/fixtures';
@@ -37,6 +38,27 @@ test('an exported journal imports on another phone, offline and with no account'
   await expect(
     secondPhone.getByRole('button', { name: 'Naïve hope 🌱. Mood: Good' }),
   ).toBeVisible();
+});
+
+test('a long list builds only the rows in view, even after an editor has covered it', async ({
+  phone,
+}) => {
+  const journal = createSampleJournal();
+  const notes = Array.from({ length: 300 }, (_, index) => ({
+    ...journal.notes[0],
+    id: `note-${index}`,
+  }));
+  const rows = phone.getByRole('button', { name: 'Warm feet' });
+  await openJournalView(phone, 'Notes');
+  await phone.getByRole('button', { name: 'Export a copy' }).click();
+  await importFile(phone, JSON.stringify({ ...journal, notes }));
+  await phone.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await rows.first().click();
+  await saveEditor(phone);
+
+  await expect(rows.first()).toBeVisible();
+  expect(await rows.count()).toBeLessThan(40);
 });
 
 test('a review that is shared offline reaches the server, and can be withdrawn', async ({
