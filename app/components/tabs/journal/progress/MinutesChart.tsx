@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
@@ -19,21 +20,25 @@ const MIN_SCALE_MINUTES = 60;
 /** Leaves room for the label of the tallest bar. */
 const SCALE_HEADROOM = 1.12;
 
-function getBarColor({ minutes, review, status }: WeekProgress): ColorRole {
-  if (minutes === 0 && !review) {
-    return 'hairline';
-  }
-  return status === 'current' || status === 'ending' ? 'accent' : 'accentMuted';
+/** A reviewed week is shown even when it has no minutes. */
+function isEmptyWeek({ minutes, review }: WeekProgress): boolean {
+  return minutes === 0 && !review;
 }
 
-/** A reviewed week is labelled even when it has no minutes. */
-function renderBarLabel({ minutes, review }: WeekProgress): ReactElement | null {
-  if (minutes === 0 && !review) {
+function getBarColor(week: WeekProgress): ColorRole {
+  if (isEmptyWeek(week)) {
+    return 'hairline';
+  }
+  return week.status === 'current' || week.status === 'ending' ? 'accent' : 'accentMuted';
+}
+
+function renderBarLabel(week: WeekProgress): ReactElement | null {
+  if (isEmptyWeek(week)) {
     return null;
   }
   return (
     <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.15} style={styles.barLabel}>
-      {minutes}
+      {week.minutes}
     </Text>
   );
 }
@@ -45,6 +50,7 @@ interface MinutesChartProps {
 }
 
 export function MinutesChart({ weeks, description }: MinutesChartProps): ReactElement {
+  const { t } = useTranslation('journal');
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const maxMinutes = Math.max(MIN_SCALE_MINUTES, ...weeks.map(({ minutes }) => minutes));
@@ -62,6 +68,11 @@ export function MinutesChart({ weeks, description }: MinutesChartProps): ReactEl
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <View aria-hidden style={styles.plot}>
+        {weeks.every(isEmptyWeek) && (
+          <Text variant="small" color="textMuted" align="center" style={styles.emptyText}>
+            {t('progress.minutesEmpty')}
+          </Text>
+        )}
         {width > 0 && (
           <BarChart
             data={bars}
@@ -98,6 +109,7 @@ export function MinutesChart({ weeks, description }: MinutesChartProps): ReactEl
 const styles = StyleSheet.create({
   // The library draws 10 points of padding above the plot, and an unused label row below it.
   plot: { height: PLOT_HEIGHT + 10 + spacing.xs, paddingLeft: BAR_GAP / 2, overflow: 'hidden' },
+  emptyText: { position: 'absolute', top: PLOT_HEIGHT / 3, width: '100%' },
   barLabel: { marginBottom: spacing.xs },
   axis: { flexDirection: 'row' },
   axisCell: { flex: 1, alignItems: 'center' },
