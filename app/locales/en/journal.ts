@@ -32,7 +32,7 @@ export const journal = {
     emptyError: 'Please write a few words, or choose a mood.',
     tooLongError:
       'This is over {{limit, number}} characters. Nothing has been cut. Please shorten it, or move a part to another note.',
-    checkFields: 'Not saved yet. Please check the message beside your answer.',
+    checkFields: 'Not saved yet. Please see above.',
     saveFailed: '{{reason}} Your words are still here.',
     saved: 'Note saved',
     delete: 'Delete note',
