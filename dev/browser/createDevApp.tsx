@@ -14,11 +14,15 @@ import { DateTimeInput } from './DateTimeInput';
 import { deviceLock } from './deviceLock';
 import { createBrowserDownloadStore } from './downloadStore';
 import { fileSharing } from './fileSharing';
+import { trackFontScale } from './fontScale';
 import { createBrowserReminder } from './reminders';
+import { enableSpaceKey } from './spaceKey';
 import { tokenVault } from './tokenVault';
 
 /** Hands the app stand-ins for what a browser lacks, and the real services for the rest. */
 export function createDevApp(): ComponentType {
+  enableSpaceKey();
+  trackFontScale();
   // The browser tests share one bundle between servers, and store each server's address here.
   const baseUrl = localStorage.getItem('apiUrl') ?? String(process.env.EXPO_PUBLIC_API_URL);
   const player = createAudioPlayer();

@@ -28,6 +28,6 @@ export default defineConfig({
   },
   projects: [
     { name: 'product', testIgnore: 'screenshots/**' },
-    { name: 'screenshots', testDir: './screenshots' },
+    { name: 'screenshots', testDir: './screens' },
   ],
 });

@@ -3,32 +3,49 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { PROJECT_DIRECTORY } from '@stillpond/server/paths';
 
-const PHONE_WIDTHS = [320, 375, 430];
+import { scaleText, setFontScale, setSystemFont } from './fonts';
+import { waitForLayout } from './layout';
+import { getAppUrl } from './phone';
 
-/** A list measures itself and then its rows, and each pass takes a frame or two. */
-const LAYOUT_FRAME_COUNT = 8;
+const PHONE_WIDTHS = [320, 430];
+const CONSOLE_WIDTHS = [768, 1280];
+const LARGE_FONT_SCALE = 2;
 
-function waitForLayout(page: Page) {
-  return page.evaluate(async (frameCount) => {
-    for (let index = 0; index < frameCount; index += 1) {
-      await new Promise((resolve) => requestAnimationFrame(resolve));
-    }
-  }, LAYOUT_FRAME_COUNT);
+async function saveScreenshot(page: Page, fileName: string) {
+  await waitForLayout(page);
+  await page.screenshot({
+    path: path.join(PROJECT_DIRECTORY, 'screenshots', `${fileName}.png`),
+    animations: 'disabled',
+  });
 }
 
-/** Saves `page` as screenshots/<name>-<width>-<theme>.png, at each width and in both themes. */
-export async function saveScreenshots(page: Page, name: string, widths = PHONE_WIDTHS) {
+function getDefaultWidths(page: Page) {
+  return page.viewportSize()!.width < Math.min(...CONSOLE_WIDTHS) ? PHONE_WIDTHS : CONSOLE_WIDTHS;
+}
+
+/**
+ * Saves screenshots/<name>-<width>-<theme>.png for each width and theme, and for a screen of the
+ * app also <name>-large-text.png.
+ */
+export async function saveScreenshots(page: Page, name: string, widths = getDefaultWidths(page)) {
   const viewport = page.viewportSize()!;
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    for (const width of widths) {
-      await page.setViewportSize({ ...viewport, width });
-      await waitForLayout(page);
-      await page.screenshot({
-        path: path.join(PROJECT_DIRECTORY, 'screenshots', `${name}-${width}-${colorScheme}.png`),
-        animations: 'disabled',
-      });
+  const isApp = page.url().startsWith(getAppUrl());
+  await setSystemFont(page);
+  for (const width of widths) {
+    await page.setViewportSize({ ...viewport, width });
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await saveScreenshot(page, `${name}-${width}-${colorScheme}`);
     }
+  }
+  if (isApp) {
+    await setFontScale(page, LARGE_FONT_SCALE);
+    await page.setViewportSize({ ...viewport, width: 390 });
+    await waitForLayout(page);
+    const restoreText = await scaleText(page, LARGE_FONT_SCALE);
+    await saveScreenshot(page, `${name}-large-text`);
+    await restoreText();
+    await setFontScale(page, 1);
   }
   await page.setViewportSize(viewport);
 }
