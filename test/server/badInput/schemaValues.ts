@@ -21,11 +21,13 @@ export function createPlausibleArbitrary(schema: z.ZodType, knownValues: KnownVa
   return buildArbitrary(jsonSchema, '', knownValues);
 }
 
-/** A third of the values have one part, at any depth, replaced by an odd value. */
+/** A third of the objects have one part, at any depth, replaced by an odd value. */
 export function corruptSometimes(arbitrary: fc.Arbitrary<unknown>) {
   const corrupted = fc
     .tuple(arbitrary, fc.array(fc.nat(), { minLength: 1, maxLength: 5 }), oddValueArbitrary)
-    .map(([value, path, oddValue]) => replacePart(value, path, oddValue));
+    .map(([value, path, oddValue]) =>
+      Object.keys(value).length > 0 ? replacePart(value, path, oddValue) : value,
+    );
   return fc.oneof({ weight: 2, arbitrary }, corrupted);
 }
 

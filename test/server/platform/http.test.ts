@@ -29,6 +29,7 @@ describe('errors', () => {
     ['a malformed path', () => stranger.fetch('/media/%E0%A4%A'), 'invalid_request'],
     ['malformed JSON', () => postText('{"code":'), 'invalid_request'],
     ['a huge list', () => postText(`[${'0,'.repeat(200_000)}0]`), 'payload_too_large'],
+    ['a huge address', () => stranger.fetch(`/me?${'x'.repeat(17_000)}`), 'payload_too_large'],
     ['an empty body', () => postText(''), 'invalid_request'],
     ['a body that is not JSON', () => postText('code', 'text/plain'), 'unsupported_media'],
     [

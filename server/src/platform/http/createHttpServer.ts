@@ -7,7 +7,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import type { Config } from '../config';
 import { createLoggerOptions, type LogStream } from '../logging';
-import { createNotFoundError, handleError } from './errorHandler';
+import { createNotFoundError, handleClientError, handleError } from './errorHandler';
 import { acceptJsonBodies } from './jsonBody';
 import { assertAccessDeclared } from './registerRoute';
 import { buildSecurityHeaders } from './securityHeaders';
@@ -26,6 +26,7 @@ export async function createHttpServer(
     trustProxy: config.trustedProxies,
     bodyLimit: LIMITS.requestBodyBytes,
     frameworkErrors: handleError,
+    clientErrorHandler: handleClientError,
     return503OnClosing: false,
   });
   http.setValidatorCompiler(validatorCompiler);

@@ -1,3 +1,6 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+
 import { ERROR_STATUS, type ErrorCode, type ErrorResponse } from '@stillpond/contract/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
@@ -53,6 +56,22 @@ export function handleError(
     .headers({ 'cache-control': 'no-store', ...details.headers })
     .type('application/json')
     .send(body);
+}
+
+/** Sends the same shape for a request that Node.js could not parse, and that has no reply. */
+export function handleClientError(error: Error, socket: Socket): void {
+  const isTooLarge = getErrorCode(error) === 'HPE_HEADER_OVERFLOW';
+  const code = isTooLarge ? 'payload_too_large' : 'invalid_request';
+  const status = ERROR_STATUS[code];
+  const body = JSON.stringify({ error: { code, message: MESSAGES[code] } } satisfies ErrorResponse);
+  const headerLines = [
+    `HTTP/1.1 ${status} ${String(STATUS_CODES[status])}`,
+    'connection: close',
+    'content-type: application/json',
+    `content-length: ${Buffer.byteLength(body)}`,
+  ];
+  if (socket.writable) socket.write([...headerLines, '', body].join('\r\n'));
+  socket.destroy();
 }
 
 export function createNotFoundError(): ApiError {
