@@ -1,5 +1,5 @@
 // Encodes the bell from which the app assembles the timer's audio. Needs ffmpeg.
-// Run: npx tsx dev/scripts/renderTimerBell.ts
+// Run: npm run render:bell
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 
