@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../../hooks/useConfirm';
@@ -22,7 +22,7 @@ import { FormTextField } from '../../common/fields/FormTextField';
 import { PageScroll } from '../../common/layout/PageScroll';
 import { Subpage } from '../../common/layout/Subpage';
 import { ErrorText } from '../../common/text/ErrorText';
-import { DateField } from '../../pickers/DateField';
+import { FormDateField } from '../../pickers/FormDateField';
 
 interface SessionFormProps {
   session: SessionInput;
@@ -84,19 +84,7 @@ export function SessionForm({ session, isNew }: SessionFormProps): ReactElement 
   return (
     <Subpage title={isNew ? t('editor.addTitle') : getSessionTitle(session)} footer={footer}>
       <PageScroll>
-        <Controller
-          control={control}
-          name="date"
-          render={({ field, fieldState }) => (
-            <DateField
-              label={t('editor.date')}
-              value={field.value}
-              maximumDay={today}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <FormDateField control={control} name="date" label={t('editor.date')} maximumDay={today} />
         <FormTextField
           control={control}
           name="minutes"

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useRecordEditor } from '../../../../hooks/journal/useRecordEditor';
@@ -12,7 +12,7 @@ import type { EditorSource } from '../../../../types/journal';
 import { noteFormSchema } from '../../../../utils/journal/noteForm';
 import type { NoteValues } from '../../../../utils/journal/notes';
 import { Text } from '../../../common/text/Text';
-import { DateField } from '../../../pickers/DateField';
+import { FormDateField } from '../../../pickers/FormDateField';
 import { EditorPage } from './EditorPage';
 import { JournalTextField } from './JournalTextField';
 import { LinkedPracticeField } from './LinkedPracticeField';
@@ -71,19 +71,7 @@ export function NoteForm({ source, introduction, onDraftDiscarded }: NoteFormPro
           />
         </>
       )}
-      <Controller
-        control={control}
-        name="date"
-        render={({ field, fieldState }) => (
-          <DateField
-            label={t('editor.date')}
-            value={field.value}
-            maximumDay={today}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormDateField control={control} name="date" label={t('editor.date')} maximumDay={today} />
       <LinkedPracticeField control={control} />
     </EditorPage>
   );
