@@ -14,6 +14,8 @@ describe('parseScript', () => {
   it.each([
     ['[Pause 20s]', 20],
     ['  [ PAUSE   20 seconds ]  ', 20],
+    ['[Pause: 20]', 20],
+    ['[pause for 20 seconds]', 20],
     ['[pause 1.5]', 1.5],
     ['[pause 1:30]', 90],
     ['[pause 2 min]', 120],
@@ -23,6 +25,10 @@ describe('parseScript', () => {
 
   it('ignores a byte order mark and CRLF line endings', () => {
     expect(parseScript('\uFEFF[Bell]\r\nBegin.\r\n')).toEqual(parseScript('[bell]\nBegin.\n'));
+  });
+
+  it('splits lines at a soft line break', () => {
+    expect(parseScript('[bell]\u2028Begin.')).toEqual(parseScript('[bell]\nBegin.'));
   });
 
   it('parses bracketed text that is not a cue as speech', () => {
@@ -41,6 +47,8 @@ describe('parseScript', () => {
     '[pause 1:75]',
     '[pause 20',
     '[bell 3]',
+    '[puase 20]',
+    '(Pause 20)',
     'Rest. [pause 5]',
   ])('rejects %s', (line) => {
     expect(() => parseScript(line)).toThrow(ScriptSyntaxError);

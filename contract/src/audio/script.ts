@@ -17,9 +17,10 @@ export class ScriptSyntaxError extends Error {
   }
 }
 
-const CUE_PREFIX_PATTERN = /\[\s*(pause|bell)(?![a-z])/i;
+/** A line that is wholly in brackets also matches, so that a misspelt cue is never read aloud. */
+const CUE_ATTEMPT_PATTERN = /\[\s*(pause|bell)(?![a-z])|^\[[^\]]*\]$|^\((pause|bell)\b[^)]*\)$/i;
 const BELL_PATTERN = /^\[\s*bell\s*\]$/i;
-const PAUSE_PATTERN = /^\[\s*pause([^\]]*)\]$/i;
+const PAUSE_PATTERN = /^\[\s*pause(?::| for\b)?([^\]]*)\]$/i;
 const SECONDS_PATTERN = /^(\d+(?:\.\d+)?)\s*(?:s|secs?|seconds?)?$/i;
 const MINUTES_PATTERN = /^(\d+(?:\.\d+)?)\s*(?:m|mins?|minutes?)$/i;
 const CLOCK_PATTERN = /^(\d+):([0-5]\d)$/;
@@ -44,12 +45,13 @@ export function getTranscript(script: string): string {
     .join('\n\n');
 }
 
+/** Word processors copy a soft line break as a vertical tab or a Unicode separator. */
 function splitLines(text: string): string[] {
-  return text.split(/\r\n|\r|\n/).map((line) => line.trim());
+  return text.split(/\r\n|[\r\n\v\u2028\u2029]/).map((line) => line.trim());
 }
 
 function parseLine(line: string, lineNumber: number): ScriptStep {
-  if (!CUE_PREFIX_PATTERN.test(line)) return { type: 'speech', text: line };
+  if (!CUE_ATTEMPT_PATTERN.test(line)) return { type: 'speech', text: line };
   if (BELL_PATTERN.test(line)) return { type: 'bell' };
 
   const durationSec = parseDurationSec(PAUSE_PATTERN.exec(line)?.[1]?.trim() ?? '');

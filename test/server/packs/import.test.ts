@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, rename } from 'node:fs/promises';
 
 import { importPack } from '@stillpond/server/features/packs/importPack';
 import { sql } from 'kysely';
@@ -124,6 +124,18 @@ describe('a repeated import', () => {
     expect(await listRows('readings')).toMatchObject([{ title: 'Café noticing' }]);
   });
 
+  test.each([
+    ['courses/calm.yaml', 'daily', 'Daily'],
+    ['tracks/scan.txt', 'meditation', 'Meditation'],
+    ['wisdom.yaml', 'poem', 'POEM'],
+    ['resources.yaml', 'website', 'Website'],
+    ['readings/noticing.md', 'topic: ', 'topic:\u00A0'],
+  ] as const)('in %s, reads %j and %j alike', async (file, cleanText, typedText) => {
+    const summary = await importSample(replaceInFile(file, cleanText, typedText));
+
+    expect(summary).toMatchObject({ updatedCount: 0, keptCount: 7 });
+  });
+
   test.each(['utf8', 'utf16le'] as const)(
     'reads files saved on Windows in %s alike',
     async (encoding) => {
@@ -164,6 +176,16 @@ describe('a failed import', () => {
     ],
     ["blog/week-2.md.txt: Please end the file's name with .md", { 'blog/week-2.md.txt': '' }],
     ['courses/calm.yaml: weeks.1.assignments:', replaceInFile('courses/calm.yaml', 'scan', 'sit')],
+    [
+      'blog/week-1.md: week: The course has 6',
+      replaceInFile('blog/week-1.md', 'week: 1', 'week: 7'),
+    ],
+    ['title: Please put quotation marks', replaceInFile('blog/week-1.md', 'Week one', '1984')],
+    ['Please put quotation marks', replaceInFile('blog/week-1.md', 'Week one', 'Week 1: Arriving')],
+    [
+      'tracks/scan.txt: courses: Please add "other"',
+      { 'courses/other.yaml': TEXT_FILES['courses/calm.yaml'] },
+    ],
     ['tracks/scan.txt: script:', replaceInFile('tracks/scan.txt', '[bell]', '[pause long]')],
     [
       'tracks/scan.txt: audio: The pack has no file',
@@ -174,6 +196,16 @@ describe('a failed import', () => {
     [/^resources\.yaml: .* at line 2/, { 'resources.yaml': '- slug: site\n  title: Note: this' }],
   ])('says %s', async (expectedMessage, changes) => {
     await expect(importSample(changes)).rejects.toThrow(expectedMessage);
+  });
+
+  test.each([
+    ['wisdom.yml', 'wisdom.yaml'],
+    ['Readings', 'readings'],
+  ])('asks for %s to be renamed', async (name, expectedName) => {
+    const directory = await writeSamplePack();
+    await rename(`${directory}/${expectedName}`, `${directory}/${name}`);
+
+    await expect(importPack(server, directory)).rejects.toThrow(`rename this to ${expectedName}`);
   });
 
   test('reads no file outside the pack', async () => {

@@ -8,7 +8,9 @@ import { LIMITS } from '@stillpond/contract/limits';
 import {
   blogPostSchema,
   readingSchema,
+  RESOURCE_CATEGORIES,
   resourceSchema,
+  TRACK_COVERS,
   trackSchema,
   wisdomItemSchema,
 } from '@stillpond/contract/records/content';
@@ -38,6 +40,23 @@ export const slugSchema = labelSchema
   .toLowerCase()
   .regex(/^[\p{L}\p{N}][\p{L}\p{M}\p{N} _-]*$/u, 'Please use only letters, digits and hyphens.');
 
+/** Accepts `keywords` in any letter case, and leaves other values for `schema` to judge. */
+function ignoreCase<Schema extends z.ZodType>(
+  schema: Schema,
+  keywords: readonly string[],
+): z.ZodType<z.output<Schema>> {
+  const findKeyword = (text: string): string | undefined =>
+    keywords.find((keyword) => keyword.toLowerCase() === text.toLowerCase());
+  return z.preprocess(
+    (value) => (typeof value === 'string' ? (findKeyword(value) ?? value) : value),
+    schema,
+  );
+}
+
+const { days } = assignmentSchema.shape;
+const { kind, cover } = trackSchema.shape;
+const { type: wisdomType } = wisdomItemSchema.shape;
+
 const courseSlugsSchema = z.array(slugSchema).min(1).max(LIMITS.listLength);
 
 /** With neither field, a record is published when it is first imported. */
@@ -56,7 +75,15 @@ export type PackPractice = z.infer<typeof practiceSchema>;
 const weekSchema = z.strictObject({
   theme: courseWeekSchema.shape.theme,
   assignments: z
-    .array(assignmentSchema.extend({ practice: practiceSchema, shorter: practiceSchema }).strict())
+    .array(
+      assignmentSchema
+        .extend({
+          days: ignoreCase(days, days.options),
+          practice: practiceSchema,
+          shorter: practiceSchema,
+        })
+        .strict(),
+    )
     .max(LIMITS.listLength),
   worksheet: worksheetSchema.strict().nullable().default(null),
 });
@@ -79,11 +106,17 @@ export const PACK_SCHEMAS = {
     .refine(({ weekCount, weeks }) => (weekCount ?? weeks.length) >= LIMITS.courseWeeks.min, {
       path: ['weeks'],
       error: `Please list at least ${LIMITS.courseWeeks.min} weeks, or give a weekCount.`,
+    })
+    .refine(({ weekCount = Infinity, weeks }) => weeks.length <= weekCount, {
+      path: ['weekCount'],
+      error: 'More weeks than this are listed.',
     }),
   tracks: trackSchema
-    .pick({ title: true, kind: true, topic: true, week: true, cover: true, syntheticVoice: true })
+    .pick({ title: true, topic: true, week: true, syntheticVoice: true })
     .extend({
       ...publicationShape,
+      kind: ignoreCase(kind, kind.options),
+      cover: ignoreCase(cover, TRACK_COVERS),
       courses: courseSlugsSchema,
       audio: labelSchema,
       body: markdownSchema,
@@ -99,7 +132,11 @@ export const PACK_SCHEMAS = {
     .strict(),
   wisdomItems: wisdomItemSchema
     .omit({ id: true, imageKey: true })
-    .extend({ ...publicationShape, image: labelSchema.nullable().default(null) })
+    .extend({
+      ...publicationShape,
+      type: ignoreCase(wisdomType, wisdomType.options),
+      image: labelSchema.nullable().default(null),
+    })
     .strict()
     .refine(({ type, image }) => type !== 'photo' || image, {
       path: ['image'],
@@ -109,7 +146,13 @@ export const PACK_SCHEMAS = {
       path: ['text'],
       error: 'Please fill this in.',
     }),
-  resources: resourceSchema.omit({ id: true }).extend(publicationShape).strict(),
+  resources: resourceSchema
+    .omit({ id: true })
+    .extend({
+      ...publicationShape,
+      category: ignoreCase(resourceSchema.shape.category, RESOURCE_CATEGORIES),
+    })
+    .strict(),
 };
 
 /** The kinds of record in a pack, named after their tables. */

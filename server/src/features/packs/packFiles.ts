@@ -1,13 +1,16 @@
 import { readFile, realpath } from 'node:fs/promises';
 import path from 'node:path';
 
-import { parse, stringify } from 'yaml';
+import { parse, stringify, type YAMLError } from 'yaml';
 import type { z } from 'zod';
 
 import { ApiError } from '../../platform/errors';
 
 const FRONT_MATTER_PATTERN = /^(\s*---[ \t]*\n.*?\n)---[ \t]*(?:\n\n?|$)(.*?)\n?$/s;
+/** Text that is pasted from a web page can have one after a key, where YAML needs a space. */
+const KEY_WITH_NO_BREAK_SPACE = /^([ -]*[a-z]\w*:)\u00A0/gm;
 const ENCODING_BY_BYTE_ORDER_MARK: Record<string, string> = { fffe: 'utf-16le', feff: 'utf-16be' };
+const QUOTATION_MESSAGE = 'Please put quotation marks around this text.';
 
 /** `parts` go from the file to the field to what is wrong with it. */
 export function createPackError(...parts: string[]): ApiError {
@@ -49,12 +52,18 @@ export function parseFields<Fields>(
   value: unknown,
   source: string,
 ): Fields {
-  const result = schema.safeParse(value);
+  const result = schema.safeParse(value, { reportInput: true });
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   // Authors count weeks and list items from 1.
   const field = issue?.path.map((key) => (typeof key === 'number' ? key + 1 : key)).join('.');
-  throw createPackError(source, field ?? '', issue?.message ?? '');
+  throw createPackError(source, field ?? '', issue ? describeIssue(issue) : '');
+}
+
+/** YAML reads an unquoted title such as 1984 as a number. */
+function describeIssue(issue: z.core.$ZodIssue): string {
+  const expectsText = issue.code === 'invalid_type' && issue.expected === 'string';
+  return expectsText && typeof issue.input === 'number' ? QUOTATION_MESSAGE : issue.message;
 }
 
 function decodeText(bytes: Buffer, file: string): string {
@@ -68,8 +77,10 @@ function decodeText(bytes: Buffer, file: string): string {
 
 function parseYaml(text: string, file: string): unknown {
   try {
-    return parse(text);
+    return parse(text.replace(KEY_WITH_NO_BREAK_SPACE, '$1 '));
   } catch (error) {
-    throw createPackError(file, (error as Error).message);
+    const { code, message } = error as YAMLError;
+    const hint = code === 'BLOCK_AS_IMPLICIT_KEY' ? QUOTATION_MESSAGE : '';
+    throw createPackError(file, message + hint);
   }
 }

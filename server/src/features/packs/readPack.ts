@@ -27,9 +27,11 @@ export async function readPackManifest(directory: string): Promise<PackManifest>
 
 /** @throws ApiError `invalid_pack`, naming the file and the field. */
 export async function readPack(directory: string): Promise<Pack> {
+  const manifest = await readPackManifest(directory);
+  await assertExactNames(directory);
   const pack = {
     directory,
-    manifest: await readPackManifest(directory),
+    manifest,
     courses: await readDirectory(directory, PACK_LAYOUT.courses, PACK_SCHEMAS.courses),
     tracks: await readDirectory(directory, PACK_LAYOUT.tracks, PACK_SCHEMAS.tracks),
     readings: await readDirectory(directory, PACK_LAYOUT.readings, PACK_SCHEMAS.readings),
@@ -39,6 +41,19 @@ export async function readPack(directory: string): Promise<Pack> {
   };
   validatePack(pack);
   return pack;
+}
+
+/** Every part of a pack is optional, so "Tracks" or "wisdom.yml" would be skipped silently. */
+async function assertExactNames(directory: string): Promise<void> {
+  const getStem = (name: string): string => name.replace(/\..*/, '').toLowerCase();
+  const names = await readdir(directory);
+  for (const layout of Object.values(PACK_LAYOUT)) {
+    const expectedName = typeof layout === 'string' ? layout : layout.directory;
+    const similarName = names.find((name) => getStem(name) === getStem(expectedName));
+    if (similarName && !names.includes(expectedName)) {
+      throw createPackError(similarName, `Please rename this to ${expectedName}.`);
+    }
+  }
 }
 
 async function readDirectory<Fields>(
