@@ -36,6 +36,7 @@ const codeInputShape = {
   validFrom: daySchema.nullable().default(null),
   validTo: daySchema.nullable().default(null),
   maxUses: z.int32().min(0).nullable().default(null),
+  uses: z.int32().min(0).default(0),
   closed: z.boolean().default(false),
   active: z.boolean().default(true),
 };
@@ -51,7 +52,6 @@ export type CodeInput = z.infer<typeof codeInputSchema>;
 const adminCodeSchema = adminRecordSchema.extend({
   ...codeInputShape,
   code: z.string(),
-  uses: z.int(),
   status: codeStatusSchema,
   groupName: z.string().nullable(),
   /** The people who would be locked out by revoking the code, or who are. */
