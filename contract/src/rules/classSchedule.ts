@@ -30,6 +30,16 @@ export function normalizeBreaks(schedule: CourseSchedule): Day[] {
     .map(({ day }) => day);
 }
 
+/** Moves the class of `week`, and each later one, to the next day that is not a break. */
+export function postponeClass(
+  schedule: CourseSchedule,
+  week: number,
+): { startDate: Day; breaks: Day[] } {
+  const { startDate, breaks } = schedule;
+  if (week === 1) return { startDate: getClassDay(schedule, 2), breaks: [...breaks] };
+  return { startDate, breaks: [...breaks, getClassDay(schedule, week)].sort() };
+}
+
 /** Maps `day` so that it keeps its distance from its week's class. */
 export function mapDayToSchedule(day: Day, source: CourseSchedule, target: CourseSchedule): Day {
   const week = Math.min(getCoursePosition(source, day).week, target.weeks);

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
-import { idSchema, weekSchema } from '../../fields';
+import { emptyResponseSchema, idParamsSchema, idSchema, weekSchema } from '../../fields';
 import { eventSchema } from '../../records/content';
+import { noticeSchema } from '../../records/group';
+import { defineRoute } from '../../route';
+import { ADMIN_API_PATH } from './list';
 import { publishingFilterShape, publishingInputShape, publishingRecordShape } from './publishing';
 import { adminRecordSchema, defineAdminResource } from './resource';
 
@@ -17,22 +20,42 @@ const adminEventSchema = adminRecordSchema.extend({
 });
 export type AdminEvent = z.infer<typeof adminEventSchema>;
 
-export const eventRoutes = defineAdminResource({
-  name: 'events',
-  noun: 'event',
-  access: 'staff',
-  record: adminEventSchema,
-  input: eventSchema
-    .omit({ id: true })
-    .extend(publishingInputShape)
-    .refine(({ startsAt, endsAt }) => !(Date.parse(endsAt) < Date.parse(startsAt)), {
-      path: ['endsAt'],
-      error: 'The end is before the start. Please check the times.',
-    }),
-  filters: {
-    ...publishingFilterShape,
-    groupId: idSchema.optional(),
-    period: eventPeriodSchema.optional(),
-  },
-  sortFields: ['updatedAt', 'startsAt', 'title', 'groupName'],
+const cancellationSchema = z.object({
+  /** For a weekly class: it and the later classes move back a week, so that none is lost. */
+  postpones: z.boolean().default(false),
+  noticeText: noticeSchema.shape.text,
+  /** Keeps a repeated request from postponing twice. */
+  version: adminRecordSchema.shape.version.optional(),
 });
+export type Cancellation = z.infer<typeof cancellationSchema>;
+
+export const eventRoutes = {
+  ...defineAdminResource({
+    name: 'events',
+    noun: 'event',
+    access: 'staff',
+    record: adminEventSchema,
+    input: eventSchema
+      .omit({ id: true })
+      .extend(publishingInputShape)
+      .refine(({ startsAt, endsAt }) => !(Date.parse(endsAt) < Date.parse(startsAt)), {
+        path: ['endsAt'],
+        error: 'The end is before the start. Please check the times.',
+      }),
+    filters: {
+      ...publishingFilterShape,
+      groupId: idSchema.optional(),
+      period: eventPeriodSchema.optional(),
+    },
+    sortFields: ['updatedAt', 'startsAt', 'title', 'groupName'],
+  }),
+  cancel: defineRoute({
+    method: 'POST',
+    path: `${ADMIN_API_PATH}/events/:id/cancel`,
+    summary: "Delete or postpone a group's event, and post a notice that lasts until its day",
+    access: 'staff',
+    params: idParamsSchema,
+    body: cancellationSchema,
+    response: emptyResponseSchema,
+  }),
+};

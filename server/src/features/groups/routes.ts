@@ -1,9 +1,11 @@
+import { eventRoutes } from '@stillpond/contract/routes/admin/events';
 import { groupRoutes } from '@stillpond/contract/routes/admin/groups';
 
 import { runChange } from '../../platform/admin/auditLog';
 import { registerAdminResource } from '../../platform/admin/registerAdminResource';
 import { registerRoute } from '../../platform/http/registerRoute';
 import type { Server } from '../../platform/server';
+import { cancelEvent } from './cancelEvent';
 import { copyGroup } from './copyGroup';
 import { registerEventRoutes } from './events';
 import { groupResource } from './groupResource';
@@ -15,5 +17,9 @@ export function registerGroupRoutes(server: Server): void {
     runChange(server, caller, (context) => copyGroup(context, params.id, body)),
   );
   registerEventRoutes(server);
+  registerRoute(server, eventRoutes.cancel, async ({ caller, params, body }) => {
+    await runChange(server, caller, (context) => cancelEvent(context, params.id, body));
+    return {};
+  });
   registerNoticeRoutes(server);
 }
