@@ -1,17 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { expectAccessible } from '../rig/accessibility';
 import { expect, test } from '../rig/fixtures';
-import { restartApp, submitCode } from '../rig/phone';
+import { restartApp, returnToForeground } from '../rig/phone';
 
 const getMainPractice = (phone: Page) => phone.getByRole('button', { name: /^Play / }).first();
-
-async function expectAccessibleInBothThemes(phone: Page) {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await phone.emulateMedia({ colorScheme });
-    await expectAccessible(phone);
-  }
-}
 
 test("an invitation link leads to the group's week, its notice and its handout", async ({
   backend,
@@ -61,44 +53,16 @@ test('a refresh that finds nothing new fetches no list, and under 1 KB', async (
   const phone = await openPhone({ code });
   const requestPaths: string[] = [];
   phone.on('request', (request) => requestPaths.push(new URL(request.url()).pathname));
-  const returnToForeground = () =>
-    phone.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
   const meResponse = phone.waitForResponse(`${backend.url}/me`);
   await phone.reload();
   expect((await (await meResponse).body()).length).toBeLessThan(1_000);
 
   // A revocation shows only after the earlier refresh has ended, with all of its requests.
-  await backend.db
-    .updateTable('accessCodes')
-    .set({ active: false })
-    .where('code', '=', code)
-    .execute();
+  await backend.revokeCode(code);
   await expect(async () => {
-    await returnToForeground();
+    await returnToForeground(phone);
     expect(await phone.getByText('Your code has ended').isVisible()).toBe(true);
   }).toPass();
   expect(requestPaths.filter((path) => /^\/(content|provider|codes)/.test(path))).toEqual([]);
-});
-
-test('the screens from Welcome to a week pass axe', async ({ backend, openPhone }) => {
-  const phone = await openPhone({ code: null });
-  await submitCode(phone, 'NOPE-NOPE');
-  await expect(phone.getByRole('alert')).toContainText('Code not recognised');
-  await expectAccessibleInBothThemes(phone);
-
-  await submitCode(
-    phone,
-    await backend.createCode({ courseIds: backend.courses.map(({ id }) => id) }),
-  );
-  await expect(phone.getByLabel('Start date')).toBeVisible();
-  await expectAccessibleInBothThemes(phone);
-
-  await phone.getByRole('button', { name: 'Begin' }).press('Enter');
-  await expect(getMainPractice(phone)).toBeVisible();
-  await expectAccessibleInBothThemes(phone);
-
-  await phone.getByRole('button', { name: 'Week 2 of 8' }).press('Enter');
-  await expect(phone.getByRole('heading', { name: 'The plan' })).toBeVisible();
-  await expectAccessibleInBothThemes(phone);
 });

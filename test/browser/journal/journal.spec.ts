@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { createSampleJournal } from '../../fakeServer/sampleJournal';
-import { createTourCode, TOUR_TIME } from '../learn/tour';
+import { createTourCode, TOUR_TIME } from '../rig/tour';
 import { expectAccessible } from '../rig/accessibility';
 import { expect, test } from '../rig/fixtures';
 import { importFile, openJournalView, saveEditor, writeNote } from '../rig/journal';

@@ -28,6 +28,13 @@ export async function startBackend() {
     async createCode(fields: Parameters<typeof server.factory.createCode>[0] = {}) {
       return (await server.factory.createCode({ courseIds: [course.id], ...fields })).code;
     },
+    async revokeCode(code: string) {
+      await server.db
+        .updateTable('accessCodes')
+        .set({ active: false })
+        .where('code', '=', code)
+        .execute();
+    },
   };
 }
 

@@ -31,3 +31,13 @@ export async function restartApp(phone: Page) {
   );
   await phone.reload();
 }
+
+export function returnToForeground(phone: Page) {
+  return phone.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+/** Returns to the app at `time`. The phone must have been opened with a `time`. */
+export async function setPhoneTime(phone: Page, time: string) {
+  await phone.clock.setSystemTime(time);
+  await returnToForeground(phone);
+}

@@ -1,5 +1,5 @@
 import { tourJournal } from '../journal/tour';
-import { createTourCode, TOUR_TIME } from '../learn/tour';
+import { createTourCode, TOUR_TIME } from '../rig/tour';
 import { test } from '../rig/fixtures';
 import { saveScreenshots } from '../rig/screenshot';
 

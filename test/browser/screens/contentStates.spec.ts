@@ -1,0 +1,63 @@
+import { LIMITS } from '@stillpond/contract/limits';
+
+import { pressButton } from '../rig/controls';
+import { test } from '../rig/fixtures';
+import { joinWithCode, openTab } from '../rig/phone';
+import { checkScreen } from '../rig/screens';
+import { TOUR_TIME } from '../rig/tour';
+
+const LONG_TITLE = 'Befriending uncomfortable sensations with wholehearted curiosity, '
+  .repeat(4)
+  .slice(0, LIMITS.titleLength);
+
+test('content that is loading, has failed, or needs a connection', async ({
+  backend,
+  openPhone,
+}) => {
+  const phone = await openPhone({ code: null, time: TOUR_TIME });
+  const failure = new AbortController();
+  await phone.route('**/content/tracks', (route) =>
+    failure.signal.addEventListener('abort', () => void route.abort()),
+  );
+  await joinWithCode(phone, await backend.createCode());
+  await checkScreen(phone, 'home-loading', 'Today’s practice');
+
+  failure.abort();
+  await checkScreen(phone, 'home-failed', 'That did not load');
+
+  await phone.context().setOffline(true);
+  await openTab(phone, 'Practice');
+  await checkScreen(phone, 'practice-never-loaded', 'You are offline');
+});
+
+test('a course with no content, and then with the longest titles', async ({
+  emptyBackend: server,
+  openPhone,
+}) => {
+  const { factory } = server;
+  const { id: courseId } = await factory.createCourse({ name: LONG_TITLE, weeks: 6 });
+  const { code } = await factory.createCode({ courseIds: [courseId] });
+  const phone = await openPhone({ server, code, time: TOUR_TIME });
+  await checkScreen(phone, 'home-empty', 'Unguided practice');
+
+  await pressButton(phone, 'Week 1 of 6, this week');
+  await checkScreen(phone, 'week-empty', 'Nothing here yet');
+
+  await pressButton(phone, 'Back');
+  await openTab(phone, 'Learn');
+  await checkScreen(phone, 'readings-empty', 'No readings yet');
+
+  const fields = { title: LONG_TITLE, week: 1 };
+  await factory.createTrack({ ...fields, courseIds: [courseId] });
+  await factory.createReading({ ...fields, courseIds: [courseId] });
+  await factory.createBlogPost({ ...fields, courseId, practices: [LONG_TITLE] });
+  await factory.createEvent({ title: LONG_TITLE });
+  await pressButton(phone, 'Refresh');
+  await checkScreen(phone, 'long-readings', 'min read');
+
+  await openTab(phone, 'Home');
+  await checkScreen(phone, 'long-home', 'Next event');
+
+  await openTab(phone, 'Practice');
+  await checkScreen(phone, 'long-practice', 'Download week');
+});

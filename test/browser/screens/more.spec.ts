@@ -1,0 +1,51 @@
+import { pressButton } from '../rig/controls';
+import { test } from '../rig/fixtures';
+import { openTab } from '../rig/phone';
+import { checkScreen } from '../rig/screens';
+import { createTourGroup, TOUR_TIME } from '../rig/tour';
+
+test('More, help, Resources, Events and Settings', async ({ backend, openPhone }) => {
+  const { id: groupId } = await createTourGroup(backend);
+  await backend.factory.createEvent({
+    groupId,
+    title: 'A day of silence',
+    location: 'The Old Library, 12 Mill Lane',
+    url: 'https://example.org/join',
+    description: 'Please bring a blanket and a packed lunch.',
+  });
+  const code = await backend.createCode({ groupId });
+  const phone = await openPhone({ code, time: TOUR_TIME, permissions: [] });
+  await openTab(phone, 'More');
+  await checkScreen(phone, 'more', 'Classes and practice days');
+
+  await pressButton(phone, /^Need help/);
+  await checkScreen(phone, 'help', 'not an emergency service');
+  await pressButton(phone, /^Where you are/);
+  await checkScreen(phone, 'help-regions', 'Somewhere else');
+  await pressButton(phone, 'Close');
+  await pressButton(phone, 'Back');
+
+  await pressButton(phone, /^Resources/);
+  await checkScreen(phone, 'resources', /^Websites$/);
+  await pressButton(phone, 'Back');
+
+  await pressButton(phone, /^Events/);
+  await checkScreen(phone, 'events', 'February 2027');
+  await pressButton(phone, /A day of silence/);
+  await checkScreen(phone, 'event', 'Add to device calendar');
+  await pressButton(phone, 'Back');
+  await pressButton(phone, 'Back');
+
+  await pressButton(phone, /^Settings/);
+  await checkScreen(phone, 'settings', 'Daily reminder');
+
+  await pressButton(phone, /^Breathing spaces/);
+  await phone.getByRole('switch', { name: 'Morning pause' }).click();
+  await checkScreen(phone, 'breathing-spaces-denied', 'Notifications are off');
+  await pressButton(phone, 'Back');
+
+  await pressButton(phone, /^About/);
+  await checkScreen(phone, 'about', 'About the voice');
+  await pressButton(phone, /^Privacy notice/);
+  await checkScreen(phone, 'privacy-notice', 'Privacy notice');
+});
