@@ -1,6 +1,5 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import { reportError } from '../services/crashService';
 import { useContentStore } from '../stores/contentStore';
 import { chooseCourse } from '../stores/enrolment';
 import {
@@ -9,17 +8,15 @@ import {
   createCurrentValues,
   createStartValues,
 } from '../utils/courseForm';
-import { getErrorMessage } from '../utils/errorMessage';
 import { useCurrentCourse } from './useCurrentCourse';
 import { useToday } from './useToday';
+import { type FormSubmission, useFormSubmit } from './useFormSubmit';
 
 export interface CourseForm {
   values: CourseFormValues;
-  isSaving: boolean;
-  errorMessage: string | undefined;
+  submission: FormSubmission;
   selectCourse: (courseId: string) => void;
   updateValues: (changes: Partial<CourseFormValues>) => void;
-  save: () => void;
 }
 
 interface CourseFormOptions {
@@ -42,33 +39,27 @@ export function useCourseForm({ isRetake = false, onSaved }: CourseFormOptions =
       : createStartValues(courseId, group, today);
   }
 
-  const { control, formState, handleSubmit, reset, setError } = useForm({
+  const form = useForm({
     defaultValues: createValues(current?.course.id ?? firstCourse?.id ?? ''),
   });
+  const { control, reset } = form;
   const values = useWatch({ control, compute: (formValues: CourseFormValues) => formValues });
 
-  const submitForm = handleSubmit(async (submittedValues) => {
-    try {
-      await chooseCourse(convertToChoice(submittedValues, today), {
-        isRetake: isRetake && submittedValues.courseId === current?.course.id,
-      });
-      onSaved?.();
-    } catch (error) {
-      reportError(error, 'chooseCourse');
-      setError('root', { message: getErrorMessage(error) });
-    }
+  const submission = useFormSubmit(form, async (submittedValues) => {
+    await chooseCourse(convertToChoice(submittedValues, today), {
+      isRetake: isRetake && submittedValues.courseId === current?.course.id,
+    });
+    onSaved?.();
   });
 
   return {
     values,
-    isSaving: formState.isSubmitting,
-    errorMessage: formState.errors.root?.message,
+    submission,
     selectCourse(courseId) {
       if (courseId !== values.courseId) {
         reset({ ...createValues(courseId), mode: values.mode });
       }
     },
     updateValues: (changes) => reset({ ...values, ...changes }),
-    save: () => void submitForm(),
   };
 }

@@ -16,15 +16,18 @@ function isActivePractice(practice: Practice): boolean {
   return playable !== undefined && isSamePractice(practice, getPractice(playable));
 }
 
+/** With `fromStart`, an unfinished practice keeps its minutes and a new one begins. */
+type StartPractice = (practice: Practice, options?: { fromStart: boolean }) => void;
+
 /** Returns a function that plays a practice, or resumes it if it is active, in the Player. */
-export function useStartPractice(): (practice: Practice) => void {
+export function useStartPractice(): StartPractice {
   const { t } = useTranslation('practice');
   const navigation = useNavigation();
 
   return useCallback(
-    (practice) => {
+    (practice, options) => {
       const playable = findPlayable(practice, useContentStore.getState().tracks);
-      if (isActivePractice(practice)) {
+      if (isActivePractice(practice) && !options?.fromStart) {
         resumePlayback();
         navigation.navigate('Player');
       } else if (!playable) {

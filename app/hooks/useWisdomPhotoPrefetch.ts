@@ -3,11 +3,11 @@ import { useEffect } from 'react';
 import { prefetchPhoto } from '../services/photoService';
 import { useContentStore } from '../stores/contentStore';
 import { useNetworkStore } from '../stores/networkStore';
-import { listUpcomingImageKeys } from '../utils/wisdomList';
+import { listOfflineImageKeys } from '../utils/wisdomList';
 import { useToday } from './useToday';
 import { useToken } from './useToken';
 
-/** Caches the photos that Home will show in the coming week, so that they appear offline. */
+/** Caches the wisdom photos, so that they appear offline. */
 export function useWisdomPhotoPrefetch(): void {
   const items = useContentStore((state) => state.wisdom);
   const isOnline = useNetworkStore((state) => state.isOnline);
@@ -18,7 +18,7 @@ export function useWisdomPhotoPrefetch(): void {
     if (isOnline && token !== null) {
       // A photo that fails here is requested again when it is shown.
       void Promise.allSettled(
-        listUpcomingImageKeys(items, today).map((key) => prefetchPhoto(key, token)),
+        listOfflineImageKeys(items, today).map((key) => prefetchPhoto(key, token)),
       );
     }
   }, [items, isOnline, today, token]);

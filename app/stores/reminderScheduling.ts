@@ -27,7 +27,7 @@ function getSchedule(id: ReminderId): { time: TimeOfDay; days?: Day[] } | null {
   return id === 'weeklyPost'
     ? {
         time: setting.time,
-        days: listPostDays(getCurrentCourse(), useContentStore.getState().blog),
+        days: listPostDays(getCurrentCourse(), useContentStore.getState().blog, setting.time),
       }
     : { time: setting.time };
 }

@@ -1,4 +1,4 @@
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
   /** Shown only where the choice is a row. */

@@ -8,9 +8,10 @@ import {
   getCoursePosition,
 } from '@stillpond/contract/rules/courseWeek';
 import { countDaysBetween, DAYS_PER_WEEK, getLocalDay } from '@stillpond/contract/rules/days';
+import type { ContentItem } from '@stillpond/contract/routes/content';
 
 export interface CurrentCourse {
-  course: Course;
+  course: ContentItem<'courses'>;
   run: number;
   mode: Profile['mode'];
   /** Null at one's own pace. */

@@ -59,7 +59,9 @@ export function formatRelativeDay(day: Day, today: Day): string {
 export function formatTime(instant: Instant): string {
   const { uses24hourClock } = getCalendars()[0];
   return formatInLocale(dayjs(instant).toDate(), {
-    timeStyle: 'short',
+    // With `timeStyle`, Hermes on iOS ignores `hourCycle`.
+    hour: uses24hourClock === false ? 'numeric' : '2-digit',
+    minute: '2-digit',
     ...(uses24hourClock === null ? {} : { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
   });
 }

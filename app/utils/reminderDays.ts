@@ -1,19 +1,30 @@
-import type { Day } from '@stillpond/contract/fields';
+import type { Day, TimeOfDay } from '@stillpond/contract/fields';
 import type { BlogPost } from '@stillpond/contract/records/content';
 import { listWeekStartDates } from '@stillpond/contract/rules/courseWeek';
 import { countDaysBetween, DAYS_PER_WEEK } from '@stillpond/contract/rules/days';
 
 import type { CurrentCourse } from './currentCourse';
+import { getRingTime } from './ringTimes';
 
-/** The first day of each week that has a post. At one's own pace, weeks have no dates. */
-export function listPostDays(current: CurrentCourse | null, posts: readonly BlogPost[]): Day[] {
+/**
+ * The first day of each week whose post can be read by `time` on that day. At one's own pace,
+ * weeks have no dates.
+ */
+export function listPostDays(
+  current: CurrentCourse | null,
+  posts: readonly BlogPost[],
+  time: TimeOfDay,
+): Day[] {
   if (!current?.schedule) {
     return [];
   }
-  const postWeeks = new Set(
-    posts.filter(({ courseId }) => courseId === current.course.id).map(({ week }) => week),
-  );
-  return listWeekStartDates(current.schedule).filter((_, index) => postWeeks.has(index + 1));
+  const { id: courseId, scheduledPosts = [] } = current.course;
+  const visiblePosts = posts.filter((post) => post.courseId === courseId);
+  return listWeekStartDates(current.schedule).filter((day, index) => {
+    const ringTime = getRingTime(day, time);
+    const duePosts = scheduledPosts.filter(({ publishedAt }) => new Date(publishedAt) <= ringTime);
+    return [...visiblePosts, ...duePosts].some(({ week }) => week === index + 1);
+  });
 }
 
 /** The days after `today`, up to the first gap, which a weekly calendar entry cannot skip. */

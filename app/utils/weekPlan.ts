@@ -8,6 +8,8 @@ import { getDisplayMinutes } from '@stillpond/contract/rules/listening';
 import { i18n } from '../configs/i18n';
 import type { CurrentCourse } from './currentCourse';
 import { findPlayable, getPlayableDurationSec, getPlayableTitle, isSamePractice } from './practice';
+import type { CoursePosition } from '@stillpond/contract/rules/courseWeek';
+import { DAYS_PER_WEEK } from '@stillpond/contract/rules/days';
 
 const FALLBACK_PRACTICE: Practice = { kind: 'unguided', minutes: 10 };
 
@@ -97,6 +99,17 @@ export function isPractisedOn(
       (session) =>
         isSessionOf(practice, session) || (shorter && isSessionOf(shorter.practice, session)),
     );
+}
+
+/** A week invites its review on its last day, and until the first day of the next has passed. */
+export function getWeekToReview({ phase, week, dayOfWeek }: CoursePosition): number | null {
+  if (phase === 'before') {
+    return null;
+  }
+  if (phase !== 'during' || dayOfWeek === DAYS_PER_WEEK) {
+    return week;
+  }
+  return dayOfWeek === 1 && week > 1 ? week - 1 : null;
 }
 
 /** The course's posts up to the current week, newest first. */

@@ -32,7 +32,7 @@ function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <ConfirmDialogHost />
-      <KeyboardProvider>{children}</KeyboardProvider>
+      <KeyboardProvider preload={false}>{children}</KeyboardProvider>
       <ToastHost />
     </GestureHandlerRootView>
   );

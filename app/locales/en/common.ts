@@ -25,6 +25,7 @@ export const common = {
   comingUpWeek: 'Coming up · Week {{week, number}}',
   needHelp: 'Need help now?',
   saveFailed: 'That could not be saved. Please try again.',
+  unsaved: { title: 'Leave without saving?', stay: 'Stay', leave: 'Leave' },
   linkFailed: 'This phone could not open {{address}}',
   days: { yesterday: 'Yesterday', today: 'Today', tomorrow: 'Tomorrow' },
   duration: {

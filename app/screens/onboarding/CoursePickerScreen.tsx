@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/common/buttons/Button';
 import { TextLink } from '../../components/common/buttons/TextLink';
 import { PageScroll } from '../../components/common/layout/PageScroll';
 import { Subpage } from '../../components/common/layout/Subpage';
-import { ErrorText } from '../../components/common/text/ErrorText';
 import { Text } from '../../components/common/text/Text';
 import { CourseFields } from '../../components/onboarding/CourseFields';
 import { useCourseForm } from '../../hooks/useCourseForm';
 import type { RootScreenProps } from '../../types/navigation/root';
+import { SubmitButton } from '../../components/account/SubmitButton';
 
 export function CoursePickerScreen({
   navigation,
@@ -23,14 +22,10 @@ export function CoursePickerScreen({
     <Subpage
       title={t(isRetake ? 'picker.retakeTitle' : 'picker.title')}
       footer={
-        <>
-          <ErrorText message={form.errorMessage} />
-          <Button
-            label={isRetake ? t('begin') : t('common:actions.save')}
-            loading={form.isSaving}
-            onPress={form.save}
-          />
-        </>
+        <SubmitButton
+          label={isRetake ? t('begin') : t('common:actions.save')}
+          submission={form.submission}
+        />
       }
     >
       <PageScroll>

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/common/buttons/Button';
 import { PageScroll } from '../../components/common/layout/PageScroll';
 import { TabPage } from '../../components/common/layout/TabPage';
-import { ErrorText } from '../../components/common/text/ErrorText';
 import { Text } from '../../components/common/text/Text';
 import { CourseFields } from '../../components/onboarding/CourseFields';
 import { WelcomeLinks } from '../../components/onboarding/WelcomeLinks';
 import { useCourseForm } from '../../hooks/useCourseForm';
+import { SubmitButton } from '../../components/account/SubmitButton';
 
 /** Follows Welcome when the code unlocks several courses. Saving a choice opens Home. */
 export function FirstCourseScreen(): ReactElement {
@@ -20,8 +19,7 @@ export function FirstCourseScreen(): ReactElement {
       <PageScroll>
         <Text color="textMuted">{t('picker.firstMessage')}</Text>
         <CourseFields form={form} />
-        <ErrorText message={form.errorMessage} />
-        <Button label={t('begin')} loading={form.isSaving} onPress={form.save} />
+        <SubmitButton label={t('begin')} submission={form.submission} />
         <WelcomeLinks />
       </PageScroll>
     </TabPage>

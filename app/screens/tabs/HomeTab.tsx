@@ -12,19 +12,21 @@ import { GroupNotices } from '../../components/tabs/home/GroupNotices';
 import { HomeHighlights } from '../../components/tabs/home/HomeHighlights';
 import { NextWeekBanner } from '../../components/tabs/home/NextWeekBanner';
 import { NoCourseState } from '../../components/tabs/home/NoCourseState';
-import { SignInExpiredBanner } from '../../components/tabs/home/SignInExpiredBanner';
 import { TodayChecklist } from '../../components/tabs/home/TodayChecklist';
 import { TodayHeading } from '../../components/tabs/home/TodayHeading';
 import { TodayPractices } from '../../components/tabs/home/TodayPractices';
 import { useContentRefresh } from '../../hooks/useContentRefresh';
 import { useCurrentCourse } from '../../hooks/useCurrentCourse';
 import type { HomeStackParamList } from '../../types/navigation/homeStack';
+import { ExpiredSignInBanner } from '../../components/account/ExpiredSignInBanner';
+import { useSessionStore } from '../../stores/sessionStore';
 
 type HomeTabProps = NativeStackScreenProps<HomeStackParamList, 'HomeTab'>;
 
 export function HomeTab({ navigation }: HomeTabProps): ReactElement {
   const { t } = useTranslation();
   const current = useCurrentCourse();
+  const isSignInExpired = useSessionStore((session) => session.isSignInExpired);
   const { status, isRefreshing, refresh } = useContentRefresh('tracks');
 
   if (!current) {
@@ -48,12 +50,12 @@ export function HomeTab({ navigation }: HomeTabProps): ReactElement {
       onRefresh={refresh}
     >
       <NextWeekBanner current={current} />
+      {current.position.phase === 'after' && <CourseEndCard course={current.course} />}
       <TodayHeading current={current} />
       <LoadGate status={status} retrying={isRefreshing} onRetry={refresh}>
         <TodayPractices current={current} belowMainPractice={<GroupNotices />} />
-        {current.position.phase === 'after' && <CourseEndCard course={current.course} />}
         <TodayChecklist current={current} />
-        <SignInExpiredBanner />
+        {isSignInExpired && <ExpiredSignInBanner />}
         <HomeHighlights current={current} />
       </LoadGate>
     </ScenePage>

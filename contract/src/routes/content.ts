@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { createListSchema } from '../fields';
 import {
@@ -12,6 +12,11 @@ import {
 } from '../records/content';
 import { courseSchema } from '../records/course';
 import { groupSchema, noticeSchema } from '../records/group';
+
+const listedCourseSchema = courseSchema.extend({
+  /** Posts that are not yet visible, so that a phone can schedule its weekly alert for them. */
+  scheduledPosts: z.array(blogPostSchema.pick({ week: true, publishedAt: true })).optional(),
+});
 
 interface ContentRoute<Item extends z.ZodType> {
   method: 'GET';
@@ -37,7 +42,11 @@ function defineContentRoute<Item extends z.ZodType>(
 
 /** Each list is complete, limited to what the caller's code unlocks, and carries an ETag. */
 export const contentRoutes = {
-  courses: defineContentRoute('/content/courses', 'List courses with their plans', courseSchema),
+  courses: defineContentRoute(
+    '/content/courses',
+    'List courses with their plans',
+    listedCourseSchema,
+  ),
   tracks: defineContentRoute('/content/tracks', 'List meditations and talks', trackSchema),
   transcripts: defineContentRoute('/content/transcripts', 'List transcripts', transcriptSchema),
   readings: defineContentRoute('/content/readings', 'List readings', readingSchema),

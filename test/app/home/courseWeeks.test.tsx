@@ -116,7 +116,7 @@ describe('the course picker', () => {
     await pressControl('radio', 'Own pace');
     await pressControl('button', 'Save');
 
-    await pressControl('button', 'Next week');
+    await pressControl('button', 'Begin week 4');
 
     expectWeek(4);
   });

@@ -64,6 +64,17 @@ describe("today's practice", () => {
     expect(listPracticeLabels()).toEqual(['Play Body scan, Continue · 12 min left']);
   });
 
+  it('can start an unfinished practice from the beginning', async () => {
+    const app = await renderApp();
+    await pressControl('button', 'Play Body scan, 30 min');
+    await actAndSettle(() => app.phone.audioOutput.advanceTime(18 * 60, 60));
+    await app.restart();
+
+    await pressControl('button', 'Start from the beginning');
+
+    expect(app.phone.audioOutput).toMatchObject({ state: 'playing', positionSec: 0 });
+  });
+
   it('counts the shorter choice as practised', async () => {
     const app = await renderApp();
     await pressControl('button', /^Shorter/);
@@ -136,7 +147,7 @@ describe('Home', () => {
     app.server.callersByToken.clear();
     await app.setAppState('active');
 
-    expect(await screen.findByText(/Your sign-in has ended/)).toBeVisible();
+    expect(await screen.findByText(/Backup is paused/)).toBeVisible();
     expect(listPracticeLabels()).toEqual(['Play Body scan, 30 min']);
   });
 
@@ -148,6 +159,36 @@ describe('Home', () => {
     await app.setOnline(true);
 
     expect(screen.getByText('Tonight is cancelled.')).toBeVisible();
+  });
+});
+
+describe('the invitation to review a week', () => {
+  async function renderOnDay(day: string) {
+    const app = await renderApp({ code: CODES.group });
+    app.phone.clock.setTime(`${day}T10:00:00Z`);
+    await app.setAppState('active');
+  }
+
+  it.each([
+    ['2027-01-24', undefined],
+    ['2027-01-25', 'Look back on week 3'],
+    ['2027-01-26', 'Look back on week 3'],
+    ['2027-01-27', undefined],
+  ])('on %s is %s', async (day, expected) => {
+    await renderOnDay(day);
+
+    expect(screen.queryByText(/^Look back/)?.props.children).toBe(expected);
+  });
+
+  it('is removed once the review is saved', async () => {
+    await renderOnDay('2027-01-26');
+
+    await pressControl('button', 'Review: Look back on week 3');
+    await pressControl('radio', /Mixed/);
+    await pressControl('button', 'Save');
+
+    expect(screen.getByText('Today’s practice')).toBeVisible();
+    expect(screen.queryByText(/^Look back/)).toBeNull();
   });
 });
 

@@ -2,7 +2,7 @@ import { profileStore } from '@stillpond/app/stores/recordStores';
 import { PROFILE_ID } from '@stillpond/contract/rules/recordIds';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { CODES, createBlogPost, GROUP } from '../../fakeServer/fixtures';
+import { CODES, COURSES, createBlogPost, GROUP } from '../../fakeServer/fixtures';
 import { openMoreScreen, pressControl } from '../rig/controls';
 import { actAndSettle, renderApp } from '../rig/renderApp';
 import { createTestPhone, signInTestPhone } from '../rig/testPhone';
@@ -97,6 +97,20 @@ describe('with notifications', () => {
     await pressControl('switch', 'Weekly post');
 
     expect(reminders.scheduled.get('weeklyPost')?.days).toEqual(['2027-01-05', '2027-01-19']);
+  });
+
+  test('the weekly alert rings for a scheduled post that is visible by then', async () => {
+    const { reminders, server, setAppState } = await openSettings();
+    await pressControl('switch', 'Weekly post');
+    const scheduledPosts = [
+      { week: 4, publishedAt: '2027-01-26T09:00:00Z' },
+      { week: 5, publishedAt: '2027-02-02T09:01:00Z' },
+    ];
+
+    server.content.courses = [{ ...COURSES.stress, scheduledPosts }];
+    await setAppState('active');
+
+    expect(reminders.scheduled.get('weeklyPost')?.days?.slice(2)).toEqual(['2027-01-26']);
   });
 
   test("the weekly alert follows a break in the group's dates", async () => {

@@ -52,6 +52,24 @@ describe('"I practised without the app"', () => {
     expect(screen.getByText('Please choose today or an earlier day.')).toBeVisible();
   });
 
+  test('keeps its input when the person chooses to stay after Back', async () => {
+    await actAndSettle(() => fireEvent.changeText(screen.getByLabelText('Minutes'), '25'));
+
+    await pressControl('button', 'Back');
+    await pressControl('button', 'Stay');
+
+    expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('25');
+  });
+
+  test('saves nothing when the person chooses to leave after Back', async () => {
+    await actAndSettle(() => fireEvent.changeText(screen.getByLabelText('Minutes'), '25'));
+
+    await pressControl('button', 'Back');
+    await pressControl('button', 'Leave');
+
+    expect(screen.getByText('No practice yet')).toBeVisible();
+  });
+
   test('keeps the form when the save fails', async () => {
     app.phone.keyValueStore.isFull = true;
     await submitForm({ Minutes: '25' });

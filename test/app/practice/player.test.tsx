@@ -33,14 +33,14 @@ beforeEach(async () => {
 });
 
 test('the scrub bar speaks its value', () => {
-  expect(screen.getByRole('slider', { name: 'Position' })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: 'Position' })).toHaveAccessibilityValue({
     text: '7 minutes 36 seconds of 30 minutes',
   });
 });
 
 test('a screen reader moves the scrub bar by 15 s', async () => {
   const event = { nativeEvent: { actionName: 'decrement' } };
-  await actAndSettle(() => fireEvent(screen.getByRole('slider'), 'accessibilityAction', event));
+  await actAndSettle(() => fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', event));
 
   expect(getAudio().positionSec).toBe(441);
 });

@@ -99,5 +99,5 @@ test('the timer keeps its length across a restart', async () => {
   await pressControl('tab', 'Timer');
   await pressControl('button', 'Begin');
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ max: 1200 });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ max: 1200 });
 });

@@ -49,6 +49,18 @@ describe.each<[ContentListName, (fields: object) => Promise<{ id: string }>]>([
   });
 });
 
+test('a course lists the week and time of its scheduled posts, and no draft', async () => {
+  const { id } = await factory.createCourse();
+  const publishedAt = addMilliseconds(clock.now(), HOUR_MS).toISOString();
+  await factory.createBlogPost({ courseId: id, week: 2, publishedAt });
+  await factory.createBlogPost({ courseId: id, week: 3, publishedAt: null });
+  const client = await joinAsGuest(server, await factory.createCode({ courseIds: [id] }));
+
+  const { items } = await client.call(contentRoutes.courses);
+
+  expect(items[0]?.scheduledPosts).toEqual([{ week: 2, publishedAt }]);
+});
+
 test.each<[ContentListName, (group: { id: string; courseId: string }) => Promise<{ id: string }>]>([
   ['courses', async (group) => ({ id: group.courseId })],
   ['groups', async (group) => group],

@@ -13,7 +13,6 @@ interface NumberStepperProps extends FieldFrameProps {
   value: number;
   min: number;
   max: number;
-  step?: number;
   formatValue?: (value: number) => string;
   onChange: (value: number) => void;
 }
@@ -22,7 +21,6 @@ export function NumberStepper({
   value,
   min,
   max,
-  step = 1,
   formatValue = String,
   onChange,
   ...frameProps
@@ -30,9 +28,6 @@ export function NumberStepper({
   const { t } = useTranslation();
   const styles = useStyles();
   const { label } = frameProps;
-  // Both snap to a multiple of `step`, so that 1 is followed by 5 and not by 6.
-  const previousValue = Math.max(min, (Math.ceil(value / step) - 1) * step);
-  const nextValue = Math.min(max, (Math.floor(value / step) + 1) * step);
 
   function changeValue(newValue: number): void {
     onChange(newValue);
@@ -47,7 +42,7 @@ export function NumberStepper({
           variant="soft"
           label={t('fields.decrease', { label })}
           disabled={value <= min}
-          onPress={() => changeValue(previousValue)}
+          onPress={() => changeValue(value - 1)}
         />
         <Text role="status" variant="bodyStrong" align="center" style={styles.value}>
           {formatValue(value)}
@@ -57,7 +52,7 @@ export function NumberStepper({
           variant="soft"
           label={t('fields.increase', { label })}
           disabled={value >= max}
-          onPress={() => changeValue(nextValue)}
+          onPress={() => changeValue(value + 1)}
         />
       </View>
     </FieldFrame>

@@ -25,7 +25,7 @@ export function PageList<Item>({
   return (
     <FlashList
       tabIndex={0}
-      keyboardDismissMode="interactive"
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       // By default, an item that is added at the top would appear above the visible area.

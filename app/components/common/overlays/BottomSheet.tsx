@@ -2,7 +2,6 @@ import Sheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -37,32 +36,41 @@ export function BottomSheet({ title, visible, onClose, children }: BottomSheetPr
   return (
     <Overlay label={title} visible={visible} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.area}>
-        {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-        <GestureHandlerRootView style={styles.area}>
+        <View style={styles.area}>
           <Sheet
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
             enablePanDownToClose
+            // Over-drag pads the sheet below the screen, and a keyboard's focus scrolls into that.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             onClose={onClose}
             topInset={insets.top + spacing.xl}
             handleComponent={SheetHandle}
             backgroundComponent={null}
             style={styles.sheet}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.page }]}>
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+              <View>
                 <View style={styles.header}>
-                  <Text variant="title" headingLevel={2} style={styles.title}>
+                  <Text
+                    variant="title"
+                    headingLevel={2}
+                    maxFontSizeMultiplier={1.3}
+                    style={styles.title}
+                  >
                     {title}
                   </Text>
                   <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
                 </View>
+              </View>
+              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.page }]}>
                 {children}
               </View>
             </BottomSheetScrollView>
           </Sheet>
-        </GestureHandlerRootView>
+        </View>
       </KeyboardAvoidingView>
       <ConfirmDialogHost paused={!visible} />
       {visible && <ToastHost />}
@@ -87,7 +95,15 @@ const useStyles = createStylesHook(({ colors }) =>
       backgroundColor: colors.hairline,
     },
     content: { gap: spacing.md, paddingHorizontal: spacing.page },
-    header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+    // On an inner view, because a sticky child's own style moves to its wrapper.
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: spacing.page,
+      paddingRight: spacing.md,
+      paddingBottom: spacing.sm,
+      backgroundColor: colors.page,
+    },
     title: { flex: 1 },
   }),
 );

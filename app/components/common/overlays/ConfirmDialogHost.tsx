@@ -33,8 +33,9 @@ export function ConfirmDialogHost({ paused = false }: { paused?: boolean }): Rea
     return null;
   }
   const cancel = (): void => resolveConfirmation(false);
+  // Not animated, because iOS cannot dismiss a sheet while a dialog above it is fading out.
   return (
-    <Overlay label={options.title} visible onClose={cancel}>
+    <Overlay label={options.title} visible animated={false} onClose={cancel}>
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"

@@ -1,30 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
+import { getSurveyId } from '@stillpond/contract/rules/recordIds';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../../../constants/spacing';
+import { useRecord } from '../../../hooks/useRecords';
 import { useContentStore } from '../../../stores/contentStore';
+import { surveyStore } from '../../../stores/recordStores';
 import type { CurrentCourse } from '../../../utils/currentCourse';
-import { listPostsSoFar } from '../../../utils/weekPlan';
-import { Touchable } from '../../common/buttons/Touchable';
-import { Icon } from '../../common/icon/Icon';
-import { Text } from '../../common/text/Text';
+import { getWeekToReview, listPostsSoFar } from '../../../utils/weekPlan';
 import { PracticeChecklist } from '../learn/PracticeChecklist';
+import { JournalPromptRow } from './JournalPromptRow';
 
-/** The everyday practices of this week's posts, and the week's worksheet. */
+/** Renders nothing once the week has a review. */
+function ReviewRow(runWeek: { courseId: string; run: number; week: number }): ReactElement | null {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const { record: review, status } = useRecord(surveyStore, getSurveyId(runWeek));
+
+  return status === 'ready' && !review ? (
+    <JournalPromptRow
+      icon="leaf-outline"
+      title={t('review.title', { week: runWeek.week })}
+      actionLabel={t('review.action')}
+      onPress={() => navigation.navigate('ReviewForm', runWeek)}
+    />
+  ) : null;
+}
+
+/** The everyday practices of this week's posts, the week's worksheet, and its review when due. */
 export function TodayChecklist({ current }: { current: CurrentCourse }): ReactElement | null {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const blog = useContentStore((content) => content.blog);
-  const { course } = current;
+  const { course, run } = current;
   const { week } = current.position;
   const posts = listPostsSoFar(current, blog).filter(
     (post) => post.week === week && post.practices.length > 0,
   );
   const worksheet = course.plan[week - 1]?.worksheet;
+  const reviewWeek = getWeekToReview(current.position);
 
-  if (posts.length === 0 && !worksheet) {
+  if (posts.length === 0 && !worksheet && reviewWeek === null) {
     return null;
   }
   return (
@@ -33,25 +50,16 @@ export function TodayChecklist({ current }: { current: CurrentCourse }): ReactEl
         <PracticeChecklist key={post.id} post={post} />
       ))}
       {worksheet && (
-        <Touchable
-          aria-label={t('worksheet.label', { title: worksheet.title })}
+        <JournalPromptRow
+          icon="reader-outline"
+          title={worksheet.title}
+          actionLabel={t('worksheet.action')}
           onPress={() =>
             navigation.navigate('NoteEditor', { worksheet: { courseId: course.id, week } })
           }
-          style={styles.worksheet}
-        >
-          <Icon name="reader-outline" size={28} color="outline" />
-          <Text style={styles.worksheetTitle}>{worksheet.title}</Text>
-          <Text variant="smallStrong" color="accentText">
-            {t('worksheet.write')}
-          </Text>
-        </Touchable>
+        />
       )}
+      {reviewWeek !== null && <ReviewRow courseId={course.id} run={run} week={reviewWeek} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  worksheet: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  worksheetTitle: { flex: 1 },
-});

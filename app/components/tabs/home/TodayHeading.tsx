@@ -16,8 +16,12 @@ function WeekProgress({ current }: { current: CurrentCourse }): ReactElement | n
   const moveToWeek = useMoveToWeek(course.id);
 
   if (mode === 'ownPace') {
-    return position.week < course.weeks ? (
-      <TextLink label={t('today.nextWeek')} onPress={() => moveToWeek(position.week + 1)} />
+    const nextWeek = position.week + 1;
+    return nextWeek <= course.weeks ? (
+      <TextLink
+        label={t('today.nextWeek', { week: nextWeek })}
+        onPress={() => moveToWeek(nextWeek)}
+      />
     ) : (
       <TextLink
         label={t('after.retake')}

@@ -40,6 +40,12 @@ function PlannedPracticeCard({
       isPractised={isPractised}
       onPress={() => startPractice(practice)}
     >
+      {continueText !== undefined && (
+        <TextLink
+          label={t('today.restart')}
+          onPress={() => startPractice(practice, { fromStart: true })}
+        />
+      )}
       {shorter && (
         <TextLink
           label={t('today.shorter', { title: shorter.title, length: shorter.lengthText })}

@@ -1,5 +1,5 @@
 import type { BlogPost } from '@stillpond/contract/records/content';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { usePracticeTick } from '../../../hooks/usePracticeTick';
@@ -9,35 +9,19 @@ interface PracticeTickRowProps {
   postId: string;
   practiceIndex: number;
   label: string;
-  trailing: ReactNode;
 }
 
-function PracticeTickRow({
-  postId,
-  practiceIndex,
-  ...rowProps
-}: PracticeTickRowProps): ReactElement {
+function PracticeTickRow({ postId, practiceIndex, label }: PracticeTickRowProps): ReactElement {
   const [isTicked, setTicked] = usePracticeTick(postId, practiceIndex);
-  return <TickRow checked={isTicked} onChange={setTicked} {...rowProps} />;
-}
-
-interface PracticeChecklistProps {
-  post: BlogPost;
-  renderTrailing?: (practiceIndex: number) => ReactNode;
+  return <TickRow label={label} checked={isTicked} onChange={setTicked} />;
 }
 
 /** A post's practices, as today's ticks. */
-export function PracticeChecklist({ post, renderTrailing }: PracticeChecklistProps): ReactElement {
+export function PracticeChecklist({ post }: { post: BlogPost }): ReactElement {
   return (
     <View>
       {post.practices.map((label, index) => (
-        <PracticeTickRow
-          key={index}
-          postId={post.id}
-          practiceIndex={index}
-          label={label}
-          trailing={renderTrailing?.(index)}
-        />
+        <PracticeTickRow key={index} postId={post.id} practiceIndex={index} label={label} />
       ))}
     </View>
   );

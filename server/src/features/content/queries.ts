@@ -23,7 +23,7 @@ type ListQuery<Item> = (db: Database, audience: Audience, now: Date) => Promise<
 
 /** Each query lists what `audience` may see at `now`. Drafts have no `publishedAt`. */
 export const CONTENT_QUERIES: { [Name in ContentListName]: ListQuery<ContentItem<Name>> } = {
-  async courses(db, { courseIds }) {
+  async courses(db, { courseIds }, now) {
     const rows = await db
       .selectFrom('courses')
       .selectAll()
@@ -32,7 +32,20 @@ export const CONTENT_QUERIES: { [Name in ContentListName]: ListQuery<ContentItem
       .orderBy('name')
       .orderBy('id')
       .execute();
-    return rows.map(toCourse);
+    const scheduledPosts = await db
+      .selectFrom('blogPosts')
+      .select(['courseId', 'week', 'publishedAt'])
+      .where('courseId', '=', db.fn.any(sql.val(courseIds)))
+      .where('publishedAt', '>', now)
+      .$narrowType<{ publishedAt: NotNull }>()
+      .orderBy('id')
+      .execute();
+    return rows.map((row) => ({
+      ...toCourse(row),
+      scheduledPosts: scheduledPosts
+        .filter(({ courseId }) => courseId === row.id)
+        .map(({ week, publishedAt }) => ({ week, publishedAt: publishedAt.toISOString() })),
+    }));
   },
 
   async tracks(db, { courseIds }, now) {

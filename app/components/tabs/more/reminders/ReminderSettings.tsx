@@ -11,6 +11,7 @@ import { RowGroup } from '../../../common/rows/RowGroup';
 import { CalendarReminderRow } from './CalendarReminderRow';
 import { DailyReminderRow } from './DailyReminderRow';
 import { NotificationReminderRow } from './NotificationReminderRow';
+import { REMINDER_DEFAULTS } from '../../../../constants/reminders';
 
 export function ReminderSettings({
   onOpenBreathingSpaces,
@@ -20,7 +21,8 @@ export function ReminderSettings({
   const { t } = useTranslation('reminders');
   const current = useCurrentCourse();
   const posts = useContentStore((state) => state.blog);
-  const weeklyDays = listUnbrokenWeeklyDays(listPostDays(current, posts), useToday());
+  const postDays = listPostDays(current, posts, REMINDER_DEFAULTS.weeklyPost.time);
+  const weeklyDays = listUnbrokenWeeklyDays(postDays, useToday());
 
   return (
     <RowGroup title={t('title')}>

@@ -49,7 +49,8 @@ export function ScrubBar({ durationSec }: { durationSec: number }): ReactElement
       {/* The native slider speaks a percentage, so this view speaks and takes input for it. */}
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={t('player.position')}
         aria-valuemin={0}
         aria-valuemax={durationSec}
