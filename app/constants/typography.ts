@@ -2,6 +2,9 @@ import type { TextStyle } from 'react-native';
 
 export const TITLE_FONT_FAMILY = 'PatrickHand_400Regular';
 
+/** The limit on scaling for headers and bars, which would otherwise crowd out the content. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 export const typography = {
   // The title font's descenders are clipped at a smaller line height.
   display: { fontFamily: TITLE_FONT_FAMILY, fontSize: 36, lineHeight: 48 },

@@ -29,7 +29,8 @@ export async function chooseCourse(choice: CourseChoice, { isRetake = false } = 
     id: PROFILE_ID,
     run: getRunForChoice(choice, { profile, history, isRetake }),
     reminderTime: profile?.reminderTime ?? null,
-    automatic: false,
+    // The app demands a first choice before it offers sign-in, so that must not replace an account's.
+    automatic: profile === undefined,
   });
 }
 

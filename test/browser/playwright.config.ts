@@ -28,6 +28,6 @@ export default defineConfig({
   },
   projects: [
     { name: 'product', testIgnore: 'screenshots/**' },
-    { name: 'screenshots', testDir: './screens' },
+    { name: 'screenshots', testDir: './screens', testMatch: '*.{spec,picture}.ts' },
   ],
 });

@@ -24,7 +24,6 @@ export const common = {
   week: 'Week {{week, number}}',
   comingUpWeek: 'Coming up · Week {{week, number}}',
   needHelp: 'Need help now?',
-  saveFailed: 'That could not be saved. Please try again.',
   unsaved: { title: 'Leave without saving?', stay: 'Stay', leave: 'Leave' },
   linkFailed: 'This phone could not open {{address}}',
   days: { yesterday: 'Yesterday', today: 'Today', tomorrow: 'Tomorrow' },

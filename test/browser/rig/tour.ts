@@ -4,12 +4,23 @@ import type { Backend } from './backend';
 export const TOUR_TIME = '2027-01-20T10:00:00Z';
 
 /** The group meets on Tuesdays from 5 January 2027, with a break after week 5. */
-export function createTourGroup({ factory, course }: Backend) {
-  return factory.createGroup({
+export async function createTourGroup({ factory, course }: Backend) {
+  const group = await factory.createGroup({
     courseId: course.id,
     startDate: '2027-01-05',
     breaks: ['2027-02-09'],
   });
+  await factory.createEvent({
+    groupId: group.id,
+    title: 'Class 4',
+    startsAt: '2027-01-26T18:30:00Z',
+    endsAt: '2027-01-26T20:30:00Z',
+    location: 'The Old Library, 12 Mill Lane',
+    url: 'https://example.org/join',
+    description: 'Please bring a blanket.',
+  });
+  await factory.createEvent({ groupId: group.id, title: 'A day of silence' });
+  return group;
 }
 
 export async function createTourCode(backend: Backend) {

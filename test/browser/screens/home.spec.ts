@@ -9,8 +9,8 @@ test('Home before, during and after the course, and a week', async ({ backend, o
   const { id: groupId } = await createTourGroup(backend);
   const { key: handoutKey } = await factory.createMediaFile(undefined, { extension: 'pdf' });
   const time = '2027-01-02T10:00:00Z';
-  backend.clock.set(time);
-  await factory.createNotice({ groupId, handoutKey, publishedAt: time, showUntil: '2027-01-05' });
+  const publishedAt = backend.clock.now();
+  await factory.createNotice({ groupId, handoutKey, publishedAt, showUntil: '2027-01-05' });
   const phone = await openPhone({ code: await backend.createCode({ groupId }), time });
   await checkScreen(phone, 'home-before', 'Your course begins on');
 

@@ -2,18 +2,10 @@ import { pressButton } from '../rig/controls';
 import { test } from '../rig/fixtures';
 import { openTab } from '../rig/phone';
 import { checkScreen } from '../rig/screens';
-import { createTourGroup, TOUR_TIME } from '../rig/tour';
+import { createTourCode, TOUR_TIME } from '../rig/tour';
 
 test('More, help, Resources, Events and Settings', async ({ backend, openPhone }) => {
-  const { id: groupId } = await createTourGroup(backend);
-  await backend.factory.createEvent({
-    groupId,
-    title: 'A day of silence',
-    location: 'The Old Library, 12 Mill Lane',
-    url: 'https://example.org/join',
-    description: 'Please bring a blanket and a packed lunch.',
-  });
-  const code = await backend.createCode({ groupId });
+  const code = await createTourCode(backend);
   const phone = await openPhone({ code, time: TOUR_TIME, permissions: [] });
   await openTab(phone, 'More');
   await checkScreen(phone, 'more', 'Classes and practice days');
@@ -30,8 +22,8 @@ test('More, help, Resources, Events and Settings', async ({ backend, openPhone }
   await pressButton(phone, 'Back');
 
   await pressButton(phone, /^Events/);
-  await checkScreen(phone, 'events', 'February 2027');
-  await pressButton(phone, /A day of silence/);
+  await checkScreen(phone, 'events', 'March 2027');
+  await pressButton(phone, /Class 4/);
   await checkScreen(phone, 'event', 'Add to device calendar');
   await pressButton(phone, 'Back');
   await pressButton(phone, 'Back');

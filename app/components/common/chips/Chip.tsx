@@ -38,7 +38,12 @@ export function Chip({
     >
       <View style={[styles.pill, selected && styles.selected]}>
         {role === 'checkbox' && selected && <Icon name="checkmark" size={16} color={color} />}
-        <Text variant="small" color={color} style={styles.label}>
+        <Text
+          variant="small"
+          color={color}
+          numberOfLines={role === 'button' ? 1 : undefined}
+          style={styles.label}
+        >
           {label}
         </Text>
         {role === 'button' && <Icon name="caret-down" size={12} color={color} />}

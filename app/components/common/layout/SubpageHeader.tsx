@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, MIN_TARGET_SIZE, spacing } from '../../../constants/spacing';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
+import { MAX_HEADER_FONT_SCALE } from '../../../constants/typography';
 
 export interface SubpageHeaderProps {
   title: string;
@@ -30,7 +31,7 @@ export function SubpageHeader({ title, action, onBack }: SubpageHeaderProps): Re
         headingLevel={1}
         align="center"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.title}
       >
         {title}

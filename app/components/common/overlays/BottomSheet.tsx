@@ -13,6 +13,7 @@ import { Text } from '../text/Text';
 import { ConfirmDialogHost } from './ConfirmDialogHost';
 import { Overlay } from './Overlay';
 import { ToastHost } from './ToastHost';
+import { MAX_HEADER_FONT_SCALE } from '../../../constants/typography';
 
 interface BottomSheetProps {
   title: string;
@@ -57,7 +58,7 @@ export function BottomSheet({ title, visible, onClose, children }: BottomSheetPr
                   <Text
                     variant="title"
                     headingLevel={2}
-                    maxFontSizeMultiplier={1.3}
+                    maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
                     style={styles.title}
                   >
                     {title}

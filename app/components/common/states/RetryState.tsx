@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { EmptyState } from './EmptyState';
@@ -22,12 +23,19 @@ export function RetryState({
   const title = t(`states.${reason}Title`);
   useAnnouncement(title);
 
+  // It replaces a page's scrolling body, and at large text its button may not fit.
   return (
-    <EmptyState
-      icon={reason === 'offline' ? 'cloud-offline' : 'refresh'}
-      title={title}
-      message={message ?? t(`states.${reason}Message`)}
-      action={{ label: t('actions.retry'), onPress: onRetry, loading: retrying }}
-    />
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <EmptyState
+        icon={reason === 'offline' ? 'cloud-offline' : 'refresh'}
+        title={title}
+        message={message ?? t(`states.${reason}Message`)}
+        action={{ label: t('actions.retry'), onPress: onRetry, loading: retrying }}
+      />
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

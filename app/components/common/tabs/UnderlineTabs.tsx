@@ -6,6 +6,7 @@ import { createStylesHook } from '../../../hooks/createStylesHook';
 import type { SingleChoiceProps } from '../../../types/choice';
 import { Touchable } from '../buttons/Touchable';
 import { Text } from '../text/Text';
+import { MAX_HEADER_FONT_SCALE } from '../../../constants/typography';
 
 /** The tabs share the width, and wrap when large text does not fit. */
 export function UnderlineTabs<Value>({
@@ -28,7 +29,11 @@ export function UnderlineTabs<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            <Text variant="bodyStrong" color={isSelected ? 'text' : 'textMuted'}>
+            <Text
+              variant="bodyStrong"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              color={isSelected ? 'text' : 'textMuted'}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -9,6 +9,7 @@ import { CourseMap } from '../../art/CourseMap';
 import { Touchable } from '../../common/buttons/Touchable';
 import { Icon } from '../../common/icon/Icon';
 import { Text } from '../../common/text/Text';
+import { MAX_HEADER_FONT_SCALE } from '../../../constants/typography';
 
 interface CourseSceneProps {
   current: CurrentCourse;
@@ -34,12 +35,23 @@ export function CourseScene({ current, onPressWeek }: CourseSceneProps): ReactEl
         onPress={() => navigation.navigate('CoursePicker')}
         style={styles.courseLine}
       >
-        <Text variant="smallStrong" style={styles.courseLineText}>
+        <Text
+          variant="smallStrong"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.courseLineText}
+        >
           {courseLine}
         </Text>
         <Icon name="caret-down" size={12} />
       </Touchable>
-      <Text variant="title" headingLevel={1} style={styles.theme}>
+      <Text
+        variant="title"
+        headingLevel={1}
+        numberOfLines={3}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.theme}
+      >
         {course.plan[week - 1]?.theme ?? t('common:week', { week })}
       </Text>
     </CourseMap>
@@ -54,6 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     marginRight: -spacing.xxl,
+    paddingVertical: spacing.sm,
   },
   courseLineText: { flexShrink: 1 },
   theme: { marginTop: -spacing.sm },

@@ -29,7 +29,7 @@ export function WeekHeader({ current, week }: WeekHeaderProps): ReactElement {
       <View style={styles.header}>
         {isCurrentWeek && <Badge tone="accent" label={t('week.current')} />}
         {isWeekComingUp(current, week) && <Badge tone="neutral" label={t('week.comingUp')} />}
-        <Text variant="display" headingLevel={2}>
+        <Text variant="title" headingLevel={2}>
           {course.plan[week - 1]?.theme ?? course.name}
         </Text>
         {firstDay && (

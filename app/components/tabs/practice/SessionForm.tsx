@@ -42,9 +42,11 @@ export function SessionForm({ session, isNew }: SessionFormProps): ReactElement 
     defaultValues: getSessionFormDefaults(session),
   });
   const { control } = form;
+  const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
 
   const submission = useFormSubmit(form, async (values) => {
     await saveSessionForm(session, values);
+    disableGuard();
     closeWithToast(t('editor.saved'));
   });
   const removal = useAsyncAction('removeSession', async () => {
@@ -56,10 +58,10 @@ export function SessionForm({ session, isNew }: SessionFormProps): ReactElement 
     });
     if (isConfirmed) {
       await removeSession(session.id);
+      disableGuard();
       closeWithToast(t('editor.removed'));
     }
   });
-  useUnsavedChangesGuard(form.formState.isDirty && !submission.isSubmitting && !removal.isRunning);
 
   return (
     <Subpage
@@ -83,12 +85,7 @@ export function SessionForm({ session, isNew }: SessionFormProps): ReactElement 
           />
         )}
         {!isNew && (
-          <TextLink
-            icon="trash"
-            color="danger"
-            label={t('editor.remove')}
-            onPress={() => void confirmRemoval()}
-          />
+          <TextLink icon="trash" color="danger" label={t('editor.remove')} onPress={removal.run} />
         )}
       </PageScroll>
     </Subpage>
