@@ -29,7 +29,7 @@ export async function chooseCourse(choice: CourseChoice, { isRetake = false } = 
     id: PROFILE_ID,
     run: getRunForChoice(choice, { profile, history, isRetake }),
     reminderTime: profile?.reminderTime ?? null,
-    // The app demands a first choice before it offers sign-in, so that must not replace an account's.
+    // The first choice is compulsory, so it must not replace an account's profile at sign-in.
     automatic: profile === undefined,
   });
 }
