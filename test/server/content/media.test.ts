@@ -57,6 +57,20 @@ describe('a file', () => {
     expect(contents.subarray(1000).equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
   });
 
+  test('is served correctly in many ranges at once', async () => {
+    const ranges = Array.from({ length: 60 }, () => randomBytes(50_000));
+    const { key } = await factory.createMediaFile(Buffer.concat(ranges));
+    await factory.createTrack({ courseIds, audioKey: key });
+
+    const comparisons = ranges.map(async (expectedBytes, index) => {
+      const range = `bytes=${index * 50_000}-${(index + 1) * 50_000 - 1}`;
+      const response = await guest.fetch(`/media/${key}`, { headers: { range } });
+      return expectedBytes.equals(Buffer.from(await response.arrayBuffer()));
+    });
+
+    expect(await Promise.all(comparisons)).not.toContain(false);
+  });
+
   test('gives its length in answer to HEAD', async () => {
     const { headers } = await guest.fetch(`/media/${key}`, { method: 'HEAD' });
 

@@ -30,7 +30,7 @@ export async function sendMedia(
   if (knownEtags.includes(key)) return reply.status(304).send();
 
   const { start, end } = range ?? { start: 0, end: size - 1 };
-  const contents = await readFileRange(filePath, { start, end });
+  const contents = await readFileRange(filePath, { start, end }, reply.raw);
   if (range) reply.status(206).header('content-range', `bytes ${start}-${end}/${size}`);
   return reply.header('content-length', end - start + 1).send(contents);
 }

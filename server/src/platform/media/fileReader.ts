@@ -1,5 +1,6 @@
 import { createReadStream, type ReadStream } from 'node:fs';
 import { open, type FileHandle } from 'node:fs/promises';
+import type { ServerResponse } from 'node:http';
 
 import { LRUCache } from 'lru-cache';
 
@@ -7,6 +8,10 @@ import { MINUTE_MS } from '../clock';
 
 const MAX_OPEN_FILES = 100;
 const MAX_BUFFERED_BYTES = 256 * 1024;
+const MAX_SPARE_BUFFERS = 32;
+
+/** V8 lets tens of megabytes of discarded buffers build up before it collects them. */
+const spareBuffers: Buffer[] = [];
 
 /** Players ask for many small ranges. With the file kept open, each costs one system call. */
 const openFiles = new LRUCache<string, { handle: FileHandle; size: number }>({
@@ -26,14 +31,23 @@ export async function getFileSize(filePath: string): Promise<number> {
   return (await openFiles.forceFetch(filePath)).size;
 }
 
-/** `end` is inclusive. A large range is streamed. */
+/** `end` is inclusive. A large range is streamed; a buffer is valid until `response` finishes. */
 export async function readFileRange(
   filePath: string,
   { start, end }: { start: number; end: number },
+  response: ServerResponse,
 ): Promise<Buffer | ReadStream> {
   const length = end - start + 1;
   if (length > MAX_BUFFERED_BYTES) return createReadStream(filePath, { start, end });
   const { handle } = await openFiles.forceFetch(filePath);
-  const { buffer, bytesRead } = await handle.read(Buffer.allocUnsafe(length), 0, length, start);
+  const { buffer, bytesRead } = await handle.read(borrowBuffer(response), 0, length, start);
   return buffer.subarray(0, bytesRead);
+}
+
+function borrowBuffer(response: ServerResponse): Buffer {
+  const buffer = spareBuffers.pop() ?? Buffer.allocUnsafe(MAX_BUFFERED_BYTES);
+  response.once('finish', () => {
+    if (spareBuffers.length < MAX_SPARE_BUFFERS) spareBuffers.push(buffer);
+  });
+  return buffer;
 }
