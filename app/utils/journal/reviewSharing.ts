@@ -33,8 +33,12 @@ export function canShareRun(runKey: RunKey, current: CurrentCourse | null): bool
 /** Returns null when there is nothing to send and nothing to report. */
 export function getShareState(
   review: Synced<SurveyResponse>,
-  { receipt, current, memberId }: ShareContext,
+  { receipt: lastReceipt, current, memberId }: ShareContext,
 ): ShareState | null {
+  // Everyone's review of one week has the same id, so the receipt may be another member's.
+  const receipt = [null, memberId].includes(lastReceipt?.memberId ?? null)
+    ? lastReceipt
+    : undefined;
   const isCounted = receipt?.status === 'counted';
   if (!review.shared || review.deleted) {
     if (!receipt || receipt.status === 'notShared') {

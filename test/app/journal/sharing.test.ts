@@ -1,4 +1,5 @@
 import { profileStore } from '@stillpond/app/stores/recordStores';
+import { endMemberSession } from '@stillpond/app/stores/sessionStore';
 import { reviewRoutes } from '@stillpond/contract/routes/reviews';
 import { screen } from '@testing-library/react-native';
 
@@ -128,6 +129,18 @@ describe("a group member's review", () => {
     expect(app.server.callersByToken.get(token!)?.member).toMatchObject({
       displayName: 'Quiet Heron',
     });
+  });
+
+  test("stays shared when the phone's next guest reviews the same week", async () => {
+    await actAndSettle(() => signInTestPhone(app.phone));
+    await toggleSharing();
+    await actAndSettle(endMemberSession);
+
+    await app.navigate('ReviewForm');
+    await pressControl('radio', 'Hard');
+    await pressButton('Save');
+
+    expect(listSharedWeeks()).toEqual([3]);
   });
 
   test('is not sent once its run has ended', async () => {
