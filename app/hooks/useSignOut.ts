@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { draftStore } from '../stores/community/draftStore';
 import { type BackupCheck, checkBackup, signOut } from '../stores/membership';
 import { showToast } from '../utils/toast';
 import { type AsyncAction, useAsyncAction } from './useAsyncAction';
@@ -21,7 +22,14 @@ export function useSignOut(): AsyncAction {
 
   return useAsyncAction('signOut', async () => {
     const backup = await checkBackup();
-    if (await confirm({ ...describeBackup(backup), confirmLabel: t('signOut.action') })) {
+    const { title, message } = describeBackup(backup);
+    const hasUnsentPosts = Object.values(draftStore.getState().values).some(Boolean);
+    const isConfirmed = await confirm({
+      title,
+      message: hasUnsentPosts ? `${message} ${t('signOut.unsentPosts')}` : message,
+      confirmLabel: t('signOut.action'),
+    });
+    if (isConfirmed) {
       await signOut(backup);
       showToast(t('signOut.done'));
     }

@@ -1,6 +1,7 @@
 import type { RouteInput } from '@stillpond/contract/route';
 import type { Member } from '@stillpond/contract/routes/access';
 import { accountRoutes, type MemberSession } from '@stillpond/contract/routes/accounts';
+import { syncRoutes } from '@stillpond/contract/routes/sync';
 
 import { getServices } from './appServices';
 
@@ -48,4 +49,9 @@ export async function changePassword(body: AccountRequest<'changePassword'>): Pr
 
 export async function deleteServerAccount(body: AccountRequest<'deleteAccount'>): Promise<void> {
   await getServices().api.request(accountRoutes.deleteAccount, { body });
+}
+
+export async function deleteServerNotes(cursor: string): Promise<void> {
+  const input = { params: { collection: 'notes' }, body: { cursor } } as const;
+  await getServices().api.request(syncRoutes.clearCollection, input);
 }

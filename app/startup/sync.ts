@@ -4,14 +4,10 @@ import { subscribeToBackground, subscribeToForeground } from '../services/appLif
 import { reportError, runInBackground } from '../services/crashService';
 import { createSyncScheduler, type SyncScheduler } from '../services/sync/syncScheduler';
 import { subscribeToReconnect } from '../stores/networkStore';
+import { loadNotesBackup, useNotesBackupStore } from '../stores/notesBackupStore';
 import { getRecordScope } from '../stores/records/recordScopeStore';
 import { useSessionStore } from '../stores/sessionStore';
-import {
-  loadNotesBackup,
-  syncRecords,
-  updatePendingCount,
-  useSyncStore,
-} from '../stores/syncStore';
+import { syncRecords, updatePendingCount, useSyncStore } from '../stores/syncStore';
 import type { StartupTask } from '../types/startup';
 import type { Unsubscribe } from '../types/subscription';
 import { combineSubscriptions } from '../utils/subscriptions';
@@ -34,7 +30,7 @@ function watchLocalChanges(scheduler: SyncScheduler, collection: CollectionName)
 
 /** Keeps the current member's records in sync until the returned function is called. */
 function startSyncing(delayMs: number): Unsubscribe | undefined {
-  useSyncStore.setState({ pendingCount: null });
+  useSyncStore.setState(useSyncStore.getInitialState());
   if (!useSessionStore.getState().member) {
     return undefined;
   }
@@ -46,8 +42,8 @@ function startSyncing(delayMs: number): Unsubscribe | undefined {
     subscribeToForeground(syncAll),
     subscribeToReconnect(syncAll),
     subscribeToBackground(scheduler.flush),
-    useSyncStore.subscribe((state, previousState) => {
-      if (state.isNotesBackupOn !== previousState.isNotesBackupOn) {
+    useNotesBackupStore.subscribe(({ isEnabled }, previousState) => {
+      if (isEnabled !== previousState.isEnabled) {
         syncAll();
       }
     }),

@@ -1,16 +1,20 @@
+import type { MemberSession } from '@stillpond/contract/routes/accounts';
 import { z } from 'zod';
 
 import {
   type AccountRequest,
   changeDisplayName,
   deleteServerAccount,
+  deleteServerNotes,
   resetPassword,
   revokeToken,
   verifyMailedCode,
   verifyPassword,
 } from '../services/accountService';
 import { reportError, runInBackground } from '../services/crashService';
-import { eraseRecordScope, getRecordScope, moveRecordsToGuest } from './records/recordScopeStore';
+import type { RecordScope } from '../services/records/recordScope';
+import { listSyncedCollections, restoreNotesBackup } from './notesBackupStore';
+import { convertMemberToGuest, eraseRecordScope, getRecordScope } from './records/recordScopeStore';
 import {
   endMemberSession,
   getToken,
@@ -19,7 +23,7 @@ import {
   updateMember,
   useSessionStore,
 } from './sessionStore';
-import { listSyncedCollections, syncRecords } from './syncStore';
+import { downloadRecords, syncRecords } from './syncStore';
 
 export interface BackupCheck {
   /** Whether the server has just confirmed what it holds. */
@@ -32,16 +36,21 @@ function addInstallId<Body>(body: Body): Body & { installId: string } {
   return { ...body, installId: useSessionStore.getState().installId };
 }
 
+async function completeSignIn(session: MemberSession): Promise<void> {
+  await restoreNotesBackup(session.member.email);
+  await startMemberSession(session);
+}
+
 export async function signInWithPassword(body: AccountRequest<'login'>): Promise<void> {
-  await startMemberSession(await verifyPassword(addInstallId(body)));
+  await completeSignIn(await verifyPassword(addInstallId(body)));
 }
 
 export async function signInWithCode(body: AccountRequest<'verify'>): Promise<void> {
-  await startMemberSession(await verifyMailedCode(addInstallId(body)));
+  await completeSignIn(await verifyMailedCode(addInstallId(body)));
 }
 
 export async function signInWithNewPassword(body: AccountRequest<'resetPassword'>): Promise<void> {
-  await startMemberSession(await resetPassword(addInstallId(body)));
+  await completeSignIn(await resetPassword(addInstallId(body)));
 }
 
 export async function renameMember(body: AccountRequest<'changeDisplayName'>): Promise<void> {
@@ -84,18 +93,39 @@ export async function signOut({ isConfirmed }: BackupCheck): Promise<void> {
   }
 }
 
+/** Leaves this phone with the only copy of the notes. Notes backup must be off. */
+export async function deleteNotesBackup(): Promise<void> {
+  const { notes } = getRecordScope().replicas;
+  await downloadRecords(['notes']);
+  await notes.markAllPending();
+  await deleteServerNotes((await notes.readCursor()) ?? '');
+}
+
+async function endMembership(scope: RecordScope, keepsJournal: boolean): Promise<void> {
+  if (keepsJournal) {
+    await convertMemberToGuest(scope);
+  } else {
+    // In this order, an interruption cannot leave records that nobody can see or erase.
+    await scope.erase();
+    await endMemberSession();
+  }
+  await eraseRecordScope(scope);
+}
+
 export async function deleteAccount(password: string, keepsJournal: boolean): Promise<void> {
   const scope = getRecordScope();
   if (keepsJournal) {
     // This is the last chance to fetch what was written on other phones.
-    await syncRecords();
+    await downloadRecords();
   }
   await scope.runExclusive(async () => {
     await deleteServerAccount({ password });
-    if (keepsJournal) {
-      await moveRecordsToGuest(scope);
-    }
-    await endMemberSession();
-    await eraseRecordScope(scope);
+    await endMembership(scope, keepsJournal);
   });
+}
+
+/** For a member who cannot sign in again, as when the account was deleted on another phone. */
+export function removeAccountFromPhone(keepsJournal: boolean): Promise<void> {
+  const scope = getRecordScope();
+  return scope.runExclusive(() => endMembership(scope, keepsJournal));
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { setNotesBackup, useSyncStore } from '../../stores/syncStore';
+import { setNotesBackup, useNotesBackupStore } from '../../stores/notesBackupStore';
 import { SwitchRow } from '../common/rows/SwitchRow';
 
 export function NotesBackupSwitch(): ReactElement {
   const { t } = useTranslation('sync');
-  const isNotesBackupOn = useSyncStore((state) => state.isNotesBackupOn);
+  const isNotesBackupOn = useNotesBackupStore((state) => state.isEnabled);
   const change = useAsyncAction('setNotesBackup', setNotesBackup);
 
   return (

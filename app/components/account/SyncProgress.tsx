@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, spacing } from '../../constants/spacing';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { runInBackground } from '../../services/crashService';
+import { useNotesBackupStore } from '../../stores/notesBackupStore';
 import { syncRecords, useSyncStore } from '../../stores/syncStore';
 import { TextLink } from '../common/buttons/TextLink';
 import { IconLabel } from '../common/text/IconLabel';
@@ -17,13 +18,17 @@ function syncInBackground(): void {
 /** Says whether a signed-in member's changes are backed up. Syncs whenever its screen opens. */
 export function SyncProgress({ align }: { align?: 'center' }): ReactElement {
   const { t } = useTranslation('sync');
-  const { pendingCount, isNotesBackupOn } = useSyncStore();
+  const isNotesBackupOn = useNotesBackupStore((state) => state.isEnabled);
+  // An empty outbox says nothing about the backup until the server has been reached.
+  const pendingCount = useSyncStore((state) =>
+    state.isRestoring && state.pendingCount === 0 ? null : state.pendingCount,
+  );
   const sync = useAsyncAction('syncRecords', () => syncRecords());
   useFocusEffect(syncInBackground);
 
   return (
     <View style={[styles.row, { justifyContent: align }]}>
-      {pendingCount === null && <IconLabel icon="cloud" label={t('status.checking')} />}
+      {pendingCount === null && <IconLabel icon="cloud" label={t('status.unchecked')} />}
       {pendingCount === 0 && (
         <IconLabel
           icon="cloud-done"

@@ -65,6 +65,7 @@ export const account = {
       '{{count}} entries are only on this phone. They will be hidden here until you sign in again, and lost if you remove the app.',
     unconfirmed:
       'We could not check your backup just now. Your journal will be hidden on this phone until you sign in again.',
+    unsentPosts: 'Posts and messages that you have not sent will be discarded.',
     done: 'You are signed out',
   },
   deletion: {
@@ -80,5 +81,23 @@ export const account = {
     confirmKeep: 'This cannot be undone. Your journal stays on this phone.',
     confirmErase: 'This cannot be undone. Your journal is removed from this phone too.',
     done: 'Your account is deleted',
+  },
+  removal: {
+    heading: 'If you have deleted this account',
+    keep: {
+      label: 'Keep my journal without an account',
+      title: 'Carry on without an account?',
+      message:
+        'Your journal stays on this phone. It will join the next account that signs in here.',
+      confirm: 'Keep',
+      done: 'Your journal is kept on this phone',
+    },
+    erase: {
+      label: 'Remove my journal from this phone',
+      title: 'Remove your journal?',
+      message: 'This cannot be undone. Anything that is not backed up will be gone.',
+      confirm: 'Remove',
+      done: 'Your journal is removed from this phone',
+    },
   },
 } as const;

@@ -6,7 +6,8 @@ export const sync = {
     expiredMessage: 'Your sign-in has ended. Everything is still on this phone.',
     notesOff: 'Notes are only on this phone',
     notesOffMessage: 'You chose not to back them up. You can change that, or export a copy.',
-    checking: 'Checking your backup…',
+    incomplete: 'Some of your journal may not be here yet',
+    unchecked: 'Backup not checked yet',
     waiting_one: '{{count}} change is waiting for backup',
     waiting_other: '{{count}} changes are waiting for backup',
     backedUp: 'Backed up',
@@ -22,6 +23,13 @@ export const sync = {
   notesSwitch: {
     label: 'Back up my notes',
     on: 'Notes and worksheets are uploaded and stored encrypted. Facilitators cannot read them.',
-    off: 'Notes and worksheets stay on this phone only. Any that were backed up before stay in your account.',
+    off: 'Notes and worksheets stay on this phone only. Earlier copies stay in your account until you remove them.',
+  },
+  deleteBackup: {
+    label: 'Remove earlier copies',
+    title: 'Remove your notes from your account?',
+    message:
+      'We will copy them to this phone first. If you have another phone, turn its backup off too, or it will upload them again.',
+    done: 'Your notes are now only on this phone',
   },
 } as const;

@@ -13,8 +13,8 @@ export const accountScreens: ScreenGroup = {
       <RootStack.Group screenLayout={renderAccountLockLayout}>
         <RootStack.Screen name="Register" component={RegisterScreen} />
         <RootStack.Screen name="SignIn" component={SignInScreen} />
+        <RootStack.Screen name="Account" component={AccountScreen} />
       </RootStack.Group>
-      <RootStack.Screen name="Account" component={AccountScreen} />
       <RootStack.Screen name="ChangeName" component={ChangeNameScreen} />
       <RootStack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

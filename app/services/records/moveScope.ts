@@ -3,9 +3,14 @@ import { z } from 'zod';
 
 import { mergeRecords } from './mergeRecords';
 import type { RecordScope } from './recordScope';
+import { hasContent } from './versions';
 
 /** Limits the extra space that a move needs on a nearly full phone. */
 const MOVE_BATCH_SIZE = 100;
+
+function getId({ id }: { id: string }): string {
+  return id;
+}
 
 async function moveCollection<Name extends CollectionName>(
   source: RecordScope['replicas'][Name],
@@ -14,11 +19,12 @@ async function moveCollection<Name extends CollectionName>(
   const records = await source.readAll();
   for (let start = 0; start < records.length; start += MOVE_BATCH_SIZE) {
     const batch = records.slice(start, start + MOVE_BATCH_SIZE);
-    const ids = batch.map((record) => record.id);
-    await target.update(ids, (storedRecords) =>
-      batch.map((record) => mergeRecords(record, storedRecords.get(record.id) ?? record)),
+    // A guest's tombstone would delete the member's review or tick that has the same natural key.
+    const movedRecords = batch.filter(hasContent);
+    await target.update(movedRecords.map(getId), (storedRecords) =>
+      movedRecords.map((record) => mergeRecords(record, storedRecords.get(record.id) ?? record)),
     );
-    await source.evict(ids);
+    await source.evict(batch.map(getId));
   }
 }
 

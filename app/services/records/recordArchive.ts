@@ -12,6 +12,7 @@ import { applyEdit, type EditContext } from './editRecord';
 import { mergeRecords } from './mergeRecords';
 import type { RecordScope } from './recordScope';
 import type { Replica } from './replica';
+import { hasContent } from './versions';
 import { includesVector } from './versionVector';
 
 export type RecordArchive = { [Name in CollectionName]: Synced<RecordTypes[Name]>[] };
@@ -28,8 +29,7 @@ export const recordArchiveSchema = z.object({
 async function exportCollection<Content extends PersonalRecord>(
   replica: Replica<Content>,
 ): Promise<Synced<Content>[]> {
-  const records = await replica.readAll();
-  return records.filter((record) => !record.deleted || record.conflicts.length > 0);
+  return (await replica.readAllStrictly()).filter(hasContent);
 }
 
 export async function exportArchive({ replicas }: RecordScope): Promise<RecordArchive> {

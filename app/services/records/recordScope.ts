@@ -1,4 +1,5 @@
 import {
+  COLLECTION_NAMES,
   type CollectionName,
   type RecordTypes,
   SYNCED_SCHEMAS,
@@ -17,9 +18,12 @@ export interface RecordScope {
   ownerEmail: string | null;
   replicas: { [Name in CollectionName]: Replica<RecordTypes[Name]> };
   openDrafts: <Draft>(schema: z.ZodType<Draft>) => StoredCollection<Draft>;
+  /** The owner's choices for this phone. They are never uploaded. */
+  settings: StoredCollection<boolean>;
   /** Serialises syncs, moves and evictions. A save never waits for it. */
   runExclusive: <Result>(task: () => Promise<Result>) => Promise<Result>;
-  isEmpty: () => Promise<boolean>;
+  /** Counts drafts, and records that cannot be read. */
+  hasRecords: () => Promise<boolean>;
   /** Removes the whole scope from the phone, with whatever is not backed up. */
   erase: () => Promise<void>;
 }
@@ -57,8 +61,14 @@ export function createRecordScope(
       notes: createReplica('notes'),
     },
     openDrafts: (schema) => createCollection(keyValueStore, `${prefix}drafts`, schema),
+    settings: createCollection(keyValueStore, `${prefix}settings`, z.boolean()),
     runExclusive: createTaskQueue(),
-    isEmpty: async () => (await listKeys()).length === 0,
+    async hasRecords() {
+      const keys = await listKeys();
+      return [...COLLECTION_NAMES, 'drafts'].some((name) =>
+        keys.some((key) => key.startsWith(`${prefix}${name}#`)),
+      );
+    },
     async erase() {
       const keys = await listKeys();
       if (keys.length > 0) {

@@ -62,9 +62,17 @@ export class Replica<Content extends PersonalRecord> {
     return this.enqueue(() => this.records.read(id));
   }
 
-  /** Includes tombstones. */
+  /** Includes tombstones, and skips a record that storage fails to read. */
   readAll(): Promise<Synced<Content>[]> {
     return this.enqueue(async () => [...(await this.records.readAll()).values()]);
+  }
+
+  /** Like `readAll`, but rejects if storage fails to read a record. */
+  readAllStrictly(): Promise<Synced<Content>[]> {
+    return this.enqueue(async () => {
+      const records = await this.readStrictly(await this.records.listIds());
+      return [...records.values()];
+    });
   }
 
   listPendingIds(): Promise<string[]> {
@@ -93,7 +101,7 @@ export class Replica<Content extends PersonalRecord> {
   /** Changes the records with `ids` on this phone, and marks them for upload. */
   update(ids: string[], updateRecords: UpdateRecords<Content>): Promise<Synced<Content>[]> {
     return this.enqueue(async () => {
-      const storedRecords = await this.readForUpdate(ids);
+      const storedRecords = await this.readStrictly(ids);
       this.writerId ??= this.dependencies.createId().slice(-WRITER_ID_LENGTH);
       const context = { writerId: this.writerId, now: this.dependencies.clock.now() };
       // Storage skips an invalid record on reading, so it must be refused here.
@@ -110,7 +118,7 @@ export class Replica<Content extends PersonalRecord> {
     return this.enqueue(async () => {
       // The server's copy already includes any record that is not pending.
       const pendingIds = await this.outbox.getIds();
-      const pendingRecords = await this.readForUpdate(
+      const pendingRecords = await this.readStrictly(
         remoteRecords.map((record) => record.id).filter((id) => pendingIds.has(id)),
       );
       const records = remoteRecords.map((remote) =>
@@ -149,8 +157,8 @@ export class Replica<Content extends PersonalRecord> {
     await this.outbox.removeIds(ids);
   }
 
-  /** Unlike `readMany`, rejects on a failed read, so that an unread record is never overwritten. */
-  private async readForUpdate(ids: string[]): Promise<Map<string, Synced<Content>>> {
+  /** Unlike `readMany`, rejects on a failed read, so that it is never taken for a missing record. */
+  private async readStrictly(ids: string[]): Promise<Map<string, Synced<Content>>> {
     const records = await Promise.all(ids.map((id) => this.records.read(id)));
     return new Map(records.flatMap((record) => (record ? [[record.id, record]] : [])));
   }

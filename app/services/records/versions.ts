@@ -29,3 +29,8 @@ export function listDistinctConflicts<Content extends PersonalRecord>(
     ),
   );
 }
+
+/** False for a tombstone without conflicts, which holds nothing that a person could get back. */
+export function hasContent(record: Synced<PersonalRecord>): boolean {
+  return !record.deleted || record.conflicts.length > 0;
+}

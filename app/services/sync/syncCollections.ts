@@ -5,7 +5,7 @@ import { type SyncResponse, syncRoutes } from '@stillpond/contract/routes/sync';
 import type { ApiClient } from '../../types/api';
 import { ApiError } from '../../utils/apiError';
 import type { RecordScope } from '../records/recordScope';
-import { createBatchReader } from './uploadBatches';
+import { type BatchReader, createBatchReader } from './uploadBatches';
 
 /** Fixed for a whole sync, so that a sign-in during it cannot mix two people's records. */
 interface SyncAccount {
@@ -15,6 +15,7 @@ interface SyncAccount {
   token: string;
   /** Checked before every request, so that a long sync stops as soon as it is turned off. */
   isEnabled: (collection: CollectionName) => boolean;
+  isDownloadOnly?: boolean;
 }
 
 async function sendBatch(
@@ -39,7 +40,9 @@ async function sendBatch(
 
 async function syncCollection(account: SyncAccount, collection: CollectionName): Promise<void> {
   const replica = account.scope.replicas[collection];
-  const readBatch = createBatchReader(replica);
+  const readBatch: BatchReader = account.isDownloadOnly
+    ? () => Promise.resolve([])
+    : createBatchReader(replica);
   let cursor = await replica.readCursor();
   let batch = await readBatch();
   let hasMore = true;

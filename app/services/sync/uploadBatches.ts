@@ -7,6 +7,8 @@ import { includesVector } from '../records/versionVector';
 /** Small enough to go up and come back within the request timeout on a weak signal. */
 const MAX_BATCH_BYTES = 128 * 1024;
 
+export type BatchReader = () => Promise<Synced<PersonalRecord>[]>;
+
 interface PendingRecords {
   listPendingIds: () => Promise<string[]>;
   readPending: (id: string) => Promise<Synced<PersonalRecord> | undefined>;
@@ -20,9 +22,7 @@ function countBytes(record: unknown): number {
  * Returns a function that reads the next batch of pending records. It returns a record again only
  * after that record has changed, so one that the server refuses cannot hold up the rest.
  */
-export function createBatchReader(
-  replica: PendingRecords,
-): () => Promise<Synced<PersonalRecord>[]> {
+export function createBatchReader(replica: PendingRecords): BatchReader {
   const sentVectors = new Map<string, VersionVector>();
 
   function isSent({ id, versionVector }: Synced<PersonalRecord>): boolean {

@@ -5,7 +5,7 @@ import { moveScope } from '../../services/records/moveScope';
 import { createRecordScope, type RecordScope } from '../../services/records/recordScope';
 import type { Unsubscribe } from '../../types/subscription';
 import { createId } from '../../utils/ids';
-import { useSessionStore } from '../sessionStore';
+import { endMemberSession, useSessionStore } from '../sessionStore';
 
 interface RecordScopeState {
   /** A scope is opened once, because it serialises the writes to its records. */
@@ -19,7 +19,7 @@ const recordScopeStore = createStore<RecordScopeState>(() => ({
   adoptedGeneration: null,
 }));
 
-function openRecordScope(ownerEmail: string | null): RecordScope {
+export function openRecordScope(ownerEmail: string | null): RecordScope {
   const { openScopes } = recordScopeStore.getState();
   const openScope = openScopes.find((scope) => scope.ownerEmail === ownerEmail);
   if (openScope) {
@@ -50,25 +50,33 @@ export function adoptGuestRecords(): Promise<void> {
   const scope = getRecordScope();
   const guestScope = openRecordScope(null);
   return guestScope.runExclusive(async () => {
-    if (scope === guestScope || recordScopeStore.getState().adoptedGeneration === generation) {
+    const isAdopted = recordScopeStore.getState().adoptedGeneration === generation;
+    if (isAdopted || scope === guestScope || scope !== getRecordScope()) {
       return;
     }
-    if (!(await guestScope.isEmpty())) {
+    if (await guestScope.hasRecords()) {
       await moveScope(guestScope, scope);
     }
     recordScopeStore.setState({ adoptedGeneration: generation });
   });
 }
 
-/** For a member who is about to become a guest. If they do not, they adopt the records again. */
-export function moveRecordsToGuest(scope: RecordScope): Promise<void> {
+/** Makes the member a guest who has all their records. After a failure they are still the member. */
+export async function convertMemberToGuest(scope: RecordScope): Promise<void> {
   const guestScope = openRecordScope(null);
-  return guestScope.runExclusive(() =>
-    moveScope(scope, guestScope).catch((error: unknown) => {
-      recordScopeStore.setState({ adoptedGeneration: null });
-      throw error;
-    }),
-  );
+  try {
+    await guestScope.runExclusive(async () => {
+      await moveScope(scope, guestScope);
+      if (await scope.hasRecords()) {
+        throw new Error('moveScope left records that it could not read');
+      }
+      await endMemberSession();
+    });
+  } catch (error) {
+    recordScopeStore.setState({ adoptedGeneration: null });
+    await adoptGuestRecords();
+    throw error;
+  }
 }
 
 export async function eraseRecordScope(scope: RecordScope): Promise<void> {

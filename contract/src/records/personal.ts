@@ -116,7 +116,7 @@ export const profileSchema = personalRecordSchema.extend({
   startDate: daySchema.nullable().default(null),
   manualWeek: weekSchema.nullable().default(null),
   reminderTime: timeOfDaySchema.nullable().default(null),
-  /** True until the person makes a choice. An automatic profile never replaces a stored one. */
+  /** True for a phone's first profile, until it is changed. It never replaces a stored one. */
   automatic: z.boolean().default(false),
 });
 export type Profile = z.infer<typeof profileSchema>;

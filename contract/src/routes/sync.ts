@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from '../fields';
+import { emptyResponseSchema, idSchema } from '../fields';
 import { LIMITS } from '../limits';
 import { COLLECTION_NAMES } from '../records/synced';
 import { defineRoute } from '../route';
@@ -11,12 +11,14 @@ import { defineRoute } from '../route';
  */
 const itemsSchema = z.array(z.unknown());
 
+const cursorSchema = z.string().max(LIMITS.labelLength);
+
 const syncRequestSchema = z.object({
   items: itemsSchema.max(
     LIMITS.syncBatchItems,
     `Please send ${LIMITS.syncBatchItems} records or fewer at a time.`,
   ),
-  cursor: z.string().max(LIMITS.labelLength).nullish(),
+  cursor: cursorSchema.nullish(),
   /** The owner of `items`. The server refuses the request if the token is another member's. */
   memberId: idSchema.nullish(),
 });
@@ -37,14 +39,26 @@ const syncResponseSchema = z.object({
 });
 export type SyncResponse = z.infer<typeof syncResponseSchema>;
 
+const collectionParamsSchema = z.object({ collection: z.enum(COLLECTION_NAMES) });
+
 export const syncRoutes = {
   syncCollection: defineRoute({
     method: 'PUT',
     path: '/sync/:collection',
     summary: 'Upload changed personal records, and download those that changed since the cursor',
     access: 'account',
-    params: z.object({ collection: z.enum(COLLECTION_NAMES) }),
+    params: collectionParamsSchema,
     body: syncRequestSchema,
     response: syncResponseSchema,
+  }),
+
+  clearCollection: defineRoute({
+    method: 'DELETE',
+    path: '/sync/:collection',
+    summary: "Remove the server's copy of the records up to the cursor. Phones keep theirs",
+    access: 'account',
+    params: collectionParamsSchema,
+    body: z.object({ cursor: cursorSchema }),
+    response: emptyResponseSchema,
   }),
 };

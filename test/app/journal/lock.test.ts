@@ -58,6 +58,7 @@ describe('with the lock on', () => {
     ['JournalData', undefined],
     ['Register', undefined],
     ['SignIn', undefined],
+    ['Account', undefined],
   ])('a refused prompt keeps %s %j closed', async (name, params) => {
     await leaveAndReturn();
 

@@ -120,3 +120,13 @@ describe('the Markdown export', () => {
     );
   });
 });
+
+test('an export fails, and shares nothing, when storage fails to read one note', async () => {
+  await importText(JSON_TEXT);
+  const { rows, unreadableKeys } = phone.keyValueStore;
+  unreadableKeys.add([...rows.keys()].find((key) => key.includes('notes#'))!);
+
+  await expect(exportJson()).rejects.toThrow();
+
+  expect(phone.fileSharing.sharedFiles).toEqual([]);
+});

@@ -1,5 +1,10 @@
 import { checkBackup, signOut } from '@stillpond/app/stores/membership';
-import { noteStore, openDrafts, profileStore } from '@stillpond/app/stores/recordStores';
+import {
+  noteStore,
+  openDrafts,
+  profileStore,
+  surveyStore,
+} from '@stillpond/app/stores/recordStores';
 import { loadSession, useSessionStore } from '@stillpond/app/stores/sessionStore';
 import { syncRecords } from '@stillpond/app/stores/syncStore';
 import { syncRoutes } from '@stillpond/contract/routes/sync';
@@ -7,7 +12,7 @@ import { waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { createMember } from '../../fakeServer/fixtures';
-import { createNoteInput } from '../../fakeServer/personalRecords';
+import { createNoteInput, createSurveyInput } from '../../fakeServer/personalRecords';
 import { resetStores } from '../rig/stores';
 import { installTestPhone, signInTestPhone, type TestPhone } from '../rig/testPhone';
 import { listNoteTexts } from './helpers';
@@ -75,6 +80,20 @@ describe('signing in', () => {
 
     expect(await openDrafts(z.string()).read('draft')).toBe('Half a thought');
     expect(JSON.stringify(phone.server.requests)).not.toContain('Half a thought');
+  });
+
+  test("a review that the guest deleted does not delete the member's review of that week", async () => {
+    const review = createSurveyInput();
+    await signInTestPhone(phone, ada);
+    await surveyStore.save(review);
+    await backUpAndSignOut();
+    await surveyStore.save(review);
+    await surveyStore.remove(review.id);
+
+    await signInTestPhone(phone, ada);
+    await syncRecords();
+
+    expect(await surveyStore.read(review.id)).toMatchObject(review);
   });
 
   test('loses nothing, at whichever write the app is killed', async () => {

@@ -17,11 +17,13 @@ interface Change {
 
 /** Returns the state that tests may read. A cursor is an index into the list of changes. */
 export function registerSyncHandlers(server: FakeServer) {
-  const changes: Change[] = [];
+  // A cleared change becomes null, so that the indexes of the others stay valid.
+  let changes: (Change | null)[] = [];
 
   function listRecords(memberId: string, collection: CollectionName, startIndex = 0) {
     const entries = changes
       .slice(startIndex)
+      .filter((change) => change !== null)
       .filter((change) => change.memberId === memberId && change.collection === collection)
       .map(({ record }) => [record.id, record] as const);
     return [...new Map(entries).values()];
@@ -41,5 +43,17 @@ export function registerSyncHandlers(server: FakeServer) {
     return { items, cursor: String(changes.length), hasMore: false, reset: false, rejected: [] };
   });
 
-  return { listRecords };
+  server.handle(syncRoutes.clearCollection, ({ params: { collection }, caller }) => {
+    changes = changes.map((change) =>
+      change?.memberId === caller.member!.id && change.collection === collection ? null : change,
+    );
+    return {};
+  });
+
+  return {
+    listRecords,
+    /** Stores `record` as another phone's upload would. */
+    addRecord: (memberId: string, collection: CollectionName, record: Change['record']) =>
+      void changes.push({ memberId, collection, record }),
+  };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { syncRoutes } from '@stillpond/contract/routes/sync';
 import { loadDataKey } from '@stillpond/server/features/sync/dataKey';
 import { encryptRecord } from '@stillpond/server/features/sync/recordCipher';
 import { sql } from 'kysely';
@@ -147,6 +148,38 @@ describe('cursors', () => {
     }
 
     expect((await page).items).toMatchObject([slowNote, fastNote]);
+  });
+});
+
+describe('clearing a collection', () => {
+  const clearNotes = (client: typeof member, cursor: string) =>
+    client.send(syncRoutes.clearCollection, { params: { collection: 'notes' }, body: { cursor } });
+
+  test('removes only the records that the caller has downloaded', async () => {
+    const { cursor } = await putRecords(member, [createNote()]);
+    await putRecords(member, [createNote({ text: 'Newer' })]);
+
+    await clearNotes(member, cursor);
+
+    expect(await listRecords(member)).toMatchObject([{ text: 'Newer' }]);
+  });
+
+  test('tells each phone that its records are no longer backed up', async () => {
+    const { cursor } = await putRecords(member, [createNote()]);
+
+    await clearNotes(member, cursor);
+
+    expect(await putRecords(member, [], { cursor })).toMatchObject({ reset: true });
+  });
+
+  test("leaves another member's records", async () => {
+    await putRecords(member, [createNote()]);
+    const otherMember = await signInAsMember(server);
+    const { cursor } = await putRecords(otherMember, [createNote()]);
+
+    await clearNotes(otherMember, cursor);
+
+    expect(await listRecords(member)).toHaveLength(1);
   });
 });
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/spacing';
+import { useNotesBackupStore } from '../../../stores/notesBackupStore';
 import { useSessionStore } from '../../../stores/sessionStore';
-import { useSyncStore } from '../../../stores/syncStore';
 import { ExpiredSignInBanner } from '../../account/ExpiredSignInBanner';
 import { SyncProgress } from '../../account/SyncProgress';
 import { TextLink } from '../../common/buttons/TextLink';
@@ -17,7 +17,7 @@ export function BackupStatus({ onExport }: { onExport: () => void }): ReactEleme
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const { access, member, isSignInExpired } = useSessionStore();
-  const isNotesBackupOn = useSyncStore((state) => state.isNotesBackupOn);
+  const isNotesBackupOn = useNotesBackupStore((state) => state.isEnabled);
 
   if (isSignInExpired) {
     return <ExpiredSignInBanner />;

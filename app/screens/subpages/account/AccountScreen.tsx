@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountIntroduction } from '../../../components/account/AccountIntroduction';
+import { DeleteNotesBackupRow } from '../../../components/account/DeleteNotesBackupRow';
 import { ExpiredSignInBanner } from '../../../components/account/ExpiredSignInBanner';
 import { NotesBackupSwitch } from '../../../components/account/NotesBackupSwitch';
+import { RemoveAccountOptions } from '../../../components/account/RemoveAccountOptions';
 import { SyncProgress } from '../../../components/account/SyncProgress';
 import { Button } from '../../../components/common/buttons/Button';
 import { TextLink } from '../../../components/common/buttons/TextLink';
@@ -14,12 +16,14 @@ import { RowGroup } from '../../../components/common/rows/RowGroup';
 import { EmptyState } from '../../../components/common/states/EmptyState';
 import { Text } from '../../../components/common/text/Text';
 import { useSignOut } from '../../../hooks/useSignOut';
+import { useNotesBackupStore } from '../../../stores/notesBackupStore';
 import { useSessionStore } from '../../../stores/sessionStore';
 import type { RootScreenProps } from '../../../types/navigation/root';
 
 export function AccountScreen({ navigation }: RootScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation('account');
   const { access, member, isSignInExpired } = useSessionStore();
+  const isNotesBackupOn = useNotesBackupStore((state) => state.isEnabled);
   const signOut = useSignOut();
 
   if (!member) {
@@ -52,12 +56,16 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
           </Text>
         </AccountIntroduction>
         {isSignInExpired ? (
-          <ExpiredSignInBanner />
+          <>
+            <ExpiredSignInBanner />
+            <RemoveAccountOptions />
+          </>
         ) : (
           <>
             <RowGroup title={t('overview.backup')}>
               <SyncProgress />
               <NotesBackupSwitch />
+              {!isNotesBackupOn && <DeleteNotesBackupRow />}
             </RowGroup>
             <RowGroup>
               <ListRow

@@ -40,6 +40,7 @@ export function ChangePasswordScreen({
           name="currentPassword"
           label={t('fields.currentPassword')}
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
         />
         <FormTextField

@@ -65,6 +65,7 @@ export function RegisterScreen({ navigation }: RootScreenProps<'Register'>): Rea
           label={t('fields.displayName')}
           hint={t('fields.displayNameHint')}
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('email')}
         />
         <FormTextField
@@ -74,6 +75,7 @@ export function RegisterScreen({ navigation }: RootScreenProps<'Register'>): Rea
           label={t('fields.email')}
           hint={t('fields.emailHint')}
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
         />
         <FormTextField

@@ -86,6 +86,7 @@ export function SignInScreen(): ReactElement {
           name="email"
           label={t('fields.email')}
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
         />
         <FormTextField

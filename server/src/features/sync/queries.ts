@@ -3,6 +3,7 @@ import { CompiledQuery } from 'kysely';
 
 import { addMilliseconds, DAY_MS } from '../../platform/clock';
 import type { Database } from '../../platform/database/database';
+import { ApiError } from '../../platform/errors';
 import type { EncryptedRecord, EncryptedUpload, MemberCollection } from './recordCipher';
 
 /** Small enough to arrive within the app's request timeout on a weak signal. */
@@ -39,6 +40,31 @@ export async function exchangeRecords(
   const [row] = (await db.executeQuery<{ page: ChangePage }>(query)).rows;
   if (!row) throw new Error('exchange_records returned no row');
   return row.page;
+}
+
+/**
+ * Deletes the records that the holder of `cursor` has downloaded. It deletes every cursor too, so
+ * that no phone goes on believing that they are backed up. `db` is a transaction.
+ */
+export async function clearCollection(
+  db: Database,
+  owner: MemberCollection,
+  cursor: string,
+): Promise<void> {
+  const cursors = await db
+    .deleteFrom('syncCursors')
+    .where((eb) => eb.and(owner))
+    .returning(['id', 'changeNumber'])
+    .execute();
+  const changeNumber = cursors.find(({ id }) => id === cursor)?.changeNumber;
+  if (changeNumber === undefined) {
+    throw new ApiError('edit_conflict', 'Your backup has just changed. Please try again.');
+  }
+  await db
+    .deleteFrom('personalRecords')
+    .where((eb) => eb.and(owner))
+    .where('changeNumber', '<=', changeNumber)
+    .execute();
 }
 
 export async function deleteExpiredCursors(db: Database, now: Date): Promise<void> {

@@ -39,7 +39,7 @@ export function renderJournalLockLayout({ children }: LayoutProps): ReactElement
   return <JournalScreenGate>{children}</JournalScreenGate>;
 }
 
-/** The navigator `layout` of a screen that could upload the journal to somebody else's account. */
+/** The navigator `layout` of a screen that could upload or remove the journal. */
 export function renderAccountLockLayout({ children }: LayoutProps): ReactElement {
   return <AccountScreenGate>{children}</AccountScreenGate>;
 }

@@ -13,34 +13,20 @@ import { noteStore } from '../../../../stores/recordStores';
 import { selectIsSignedIn, useSessionStore } from '../../../../stores/sessionStore';
 import { syncRecords } from '../../../../stores/syncStore';
 import { sortNotes } from '../../../../utils/journal/notes';
+import { RestoreFailureBanner } from '../../../account/RestoreFailureBanner';
 import { SearchField } from '../../../common/fields/SearchField';
 import { PageList } from '../../../common/layout/PageList';
-import { EmptyState } from '../../../common/states/EmptyState';
 import { LoadGate } from '../../../common/states/LoadGate';
 import { IconLabel } from '../../../common/text/IconLabel';
 import { BackupStatus } from '../BackupStatus';
 import { ConflictNotice } from '../conflicts/ConflictNotice';
+import { NoNotesState } from './NoNotesState';
 import { NoteDrafts } from './NoteDrafts';
 import { NoteRow } from './NoteRow';
 import { WeekStrip } from './WeekStrip';
 
 function renderNote({ item }: { item: Note }): ReactElement {
   return <NoteRow noteId={item.id} note={item} />;
-}
-
-function NoNotesState({ isSearching }: { isSearching: boolean }): ReactElement {
-  const { t } = useTranslation('journal');
-  const navigation = useNavigation();
-
-  return isSearching ? (
-    <EmptyState icon="search" title={t('notes.noMatches')} message={t('notes.noMatchesMessage')} />
-  ) : (
-    <EmptyState
-      icon="pencil"
-      title={t('notes.empty')}
-      action={{ label: t('notes.write'), onPress: () => navigation.navigate('NoteEditor') }}
-    />
-  );
 }
 
 export function NoteList(): ReactElement {
@@ -64,6 +50,7 @@ export function NoteList(): ReactElement {
         <SearchField label={t('notes.search')} value={query} onChangeText={setQuery} />
       )}
       {isSignInExpired && backupStatus}
+      <RestoreFailureBanner />
       <ConflictNotice store={noteStore} />
       <NoteDrafts query={query} />
     </View>
