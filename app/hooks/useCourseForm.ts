@@ -9,8 +9,8 @@ import {
   createStartValues,
 } from '../utils/courseForm';
 import { useCurrentCourse } from './useCurrentCourse';
-import { useToday } from './useToday';
 import { type FormSubmission, useFormSubmit } from './useFormSubmit';
+import { useToday } from './useToday';
 
 export interface CourseForm {
   values: CourseFormValues;

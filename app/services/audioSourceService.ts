@@ -1,8 +1,8 @@
 import { i18n } from '../configs/i18n';
 import type { AudioSource } from '../types/audio';
 import type { Playable } from '../types/playback';
-import { getPlayableTitle } from '../utils/practice';
-import { buildTimerAudio } from '../utils/timerAudio';
+import { getPlayableTitle } from '../utils/practice/playable';
+import { buildTimerAudio } from '../utils/practice/timerAudio';
 import { getServices } from './appServices';
 import { createMediaUrl } from './mediaService';
 

@@ -1,4 +1,8 @@
-import { applySessionForm, type SessionFormValues, type SessionInput } from '../utils/sessionForm';
+import {
+  applySessionForm,
+  type SessionFormValues,
+  type SessionInput,
+} from '../utils/practice/sessionForm';
 import { useContentStore } from './contentStore';
 import { getCurrentCourse } from './currentCourse';
 import { createSessionStart, discardPractice } from './playback/activePractice';

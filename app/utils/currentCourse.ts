@@ -2,13 +2,13 @@ import type { Day } from '@stillpond/contract/fields';
 import type { Course } from '@stillpond/contract/records/course';
 import type { Group } from '@stillpond/contract/records/group';
 import type { Profile } from '@stillpond/contract/records/personal';
+import type { ContentItem } from '@stillpond/contract/routes/content';
 import {
   type CoursePosition,
   type CourseSchedule,
   getCoursePosition,
 } from '@stillpond/contract/rules/courseWeek';
 import { countDaysBetween, DAYS_PER_WEEK, getLocalDay } from '@stillpond/contract/rules/days';
-import type { ContentItem } from '@stillpond/contract/routes/content';
 
 export interface CurrentCourse {
   course: ContentItem<'courses'>;

@@ -3,13 +3,18 @@ import type { BlogPost, Track } from '@stillpond/contract/records/content';
 import type { Assignment, Practice } from '@stillpond/contract/records/course';
 import type { PracticeSession } from '@stillpond/contract/records/personal';
 import { getTrackWeek, listAssignmentsForDay } from '@stillpond/contract/rules/coursePlan';
+import type { CoursePosition } from '@stillpond/contract/rules/courseWeek';
+import { DAYS_PER_WEEK } from '@stillpond/contract/rules/days';
 import { getDisplayMinutes } from '@stillpond/contract/rules/listening';
 
 import { i18n } from '../configs/i18n';
 import type { CurrentCourse } from './currentCourse';
-import { findPlayable, getPlayableDurationSec, getPlayableTitle, isSamePractice } from './practice';
-import type { CoursePosition } from '@stillpond/contract/rules/courseWeek';
-import { DAYS_PER_WEEK } from '@stillpond/contract/rules/days';
+import {
+  findPlayable,
+  getPlayableDurationSec,
+  getPlayableTitle,
+  isSamePractice,
+} from './practice/playable';
 
 const FALLBACK_PRACTICE: Practice = { kind: 'unguided', minutes: 10 };
 

@@ -6,8 +6,8 @@ import { surveyStore } from '../../stores/recordStores';
 import type { RunKey } from '../../types/journal';
 import { getRunProgress, type RunProgress } from '../../utils/journal/progress';
 import { getCurrentRunWeek, listRuns } from '../../utils/journal/runs';
+import { usePracticeHistory } from '../practice/usePracticeHistory';
 import { useCurrentCourse } from '../useCurrentCourse';
-import { usePracticeHistory } from '../usePracticeHistory';
 import { useRecords } from '../useRecords';
 import { useDrafts } from './useDrafts';
 

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { noteStore } from '../../stores/recordStores';
 import type { RunKey } from '../../types/journal';
 import { getWeeklyMoods } from '../../utils/journal/moods';
+import { usePracticeHistory } from '../practice/usePracticeHistory';
 import { useCurrentCourse } from '../useCurrentCourse';
-import { usePracticeHistory } from '../usePracticeHistory';
 import { useRecords } from '../useRecords';
 import { useToday } from '../useToday';
 

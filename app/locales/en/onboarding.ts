@@ -31,7 +31,7 @@ export const onboarding = {
     retakeTitle: 'Take it again',
     retakeMessage: 'This is a fresh start. Your earlier notes, practice and reviews are kept.',
     course: 'Course',
-    courseOption: '{{name}} · {{weekCount, number}} weeks',
+    courseOption: '{{name}} · {{weekCount, number}}\u00A0weeks',
     pace: 'Pace',
     weekly: 'Follow week by week',
     weeklyDescription: 'A new week begins every seven days.',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitButton } from '../../components/account/SubmitButton';
 import { TextLink } from '../../components/common/buttons/TextLink';
 import { PageScroll } from '../../components/common/layout/PageScroll';
 import { Subpage } from '../../components/common/layout/Subpage';
@@ -8,7 +9,6 @@ import { Text } from '../../components/common/text/Text';
 import { CourseFields } from '../../components/onboarding/CourseFields';
 import { useCourseForm } from '../../hooks/useCourseForm';
 import type { RootScreenProps } from '../../types/navigation/root';
-import { SubmitButton } from '../../components/account/SubmitButton';
 
 export function CoursePickerScreen({
   navigation,

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitButton } from '../../components/account/SubmitButton';
 import { PageScroll } from '../../components/common/layout/PageScroll';
 import { TabPage } from '../../components/common/layout/TabPage';
 import { Text } from '../../components/common/text/Text';
 import { CourseFields } from '../../components/onboarding/CourseFields';
 import { WelcomeLinks } from '../../components/onboarding/WelcomeLinks';
 import { useCourseForm } from '../../hooks/useCourseForm';
-import { SubmitButton } from '../../components/account/SubmitButton';
 
 /** Follows Welcome when the code unlocks several courses. Saving a choice opens Home. */
 export function FirstCourseScreen(): ReactElement {

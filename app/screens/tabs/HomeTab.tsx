@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExpiredSignInBanner } from '../../components/account/ExpiredSignInBanner';
 import { PageScroll } from '../../components/common/layout/PageScroll';
 import { ScenePage } from '../../components/common/layout/ScenePage';
 import { TabPage } from '../../components/common/layout/TabPage';
@@ -17,9 +18,8 @@ import { TodayHeading } from '../../components/tabs/home/TodayHeading';
 import { TodayPractices } from '../../components/tabs/home/TodayPractices';
 import { useContentRefresh } from '../../hooks/useContentRefresh';
 import { useCurrentCourse } from '../../hooks/useCurrentCourse';
-import type { HomeStackParamList } from '../../types/navigation/homeStack';
-import { ExpiredSignInBanner } from '../../components/account/ExpiredSignInBanner';
 import { useSessionStore } from '../../stores/sessionStore';
+import type { HomeStackParamList } from '../../types/navigation/homeStack';
 
 type HomeTabProps = NativeStackScreenProps<HomeStackParamList, 'HomeTab'>;
 

@@ -10,7 +10,7 @@ import { joinDetails } from '../../utils/journal/journalText';
 import { describeMood, sortNotes } from '../../utils/journal/notes';
 import { describeObstacles, getEaseLabel } from '../../utils/journal/reviews';
 import { getRunId, getRunLabel } from '../../utils/journal/runs';
-import { getSessionTitle } from '../../utils/practiceSession';
+import { getSessionTitle } from '../../utils/practice/practiceSession';
 import type { RecordArchive } from '../records/recordArchive';
 import { listDistinctConflicts } from '../records/versions';
 

@@ -2,7 +2,7 @@ import { getServices } from '../../services/appServices';
 import type { AudioSnapshot } from '../../types/audio';
 import type { MediaFailure } from '../../types/playback';
 import type { Unsubscribe } from '../../types/subscription';
-import { recordSnapshot } from '../../utils/listeningMeter';
+import { recordSnapshot } from '../../utils/practice/listeningMeter';
 import { canPlayNow } from '../downloads/downloadsStore';
 import { endPractice, renewStaleSession } from './activePractice';
 import { handleAudioFailure } from './audioLoader';

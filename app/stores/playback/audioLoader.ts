@@ -3,9 +3,9 @@ import { resolveAudioSource } from '../../services/audioSourceService';
 import { reportError, runInBackground } from '../../services/crashService';
 import type { ActivePractice, MediaFailure } from '../../types/playback';
 import { createId } from '../../utils/ids';
-import { createListeningMeter } from '../../utils/listeningMeter';
 import { getMediaFailure } from '../../utils/mediaFailure';
-import { findPlayable, getPractice } from '../../utils/practice';
+import { createListeningMeter } from '../../utils/practice/listeningMeter';
+import { findPlayable, getPractice } from '../../utils/practice/playable';
 import { useContentStore } from '../contentStore';
 import { selectDurationSec, usePlaybackStore } from './playbackStore';
 

@@ -4,7 +4,7 @@ import { runInBackground } from '../../services/crashService';
 import { openStoredValue } from '../../services/storage/appStorage';
 import { activePracticeSchema } from '../../types/playback';
 import type { Unsubscribe } from '../../types/subscription';
-import { createListeningMeter } from '../../utils/listeningMeter';
+import { createListeningMeter } from '../../utils/practice/listeningMeter';
 import { createTaskQueue } from '../../utils/taskQueue';
 import { saveSession } from './activePractice';
 import { type PlaybackState, selectIsCompleted, usePlaybackStore } from './playbackStore';

@@ -2,8 +2,8 @@ import { isSessionCompleted } from '@stillpond/contract/rules/listening';
 import { create } from 'zustand';
 
 import type { ActivePractice, MediaFailure, PlaybackStatus } from '../../types/playback';
-import { createListeningMeter, type ListeningMeter } from '../../utils/listeningMeter';
-import { getPlayableDurationSec } from '../../utils/practice';
+import { createListeningMeter, type ListeningMeter } from '../../utils/practice/listeningMeter';
+import { getPlayableDurationSec } from '../../utils/practice/playable';
 
 export interface PlaybackState {
   practice: ActivePractice | null;

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../../types/subscription';
-import { findPlayable, getPractice } from '../../utils/practice';
+import { findPlayable, getPractice } from '../../utils/practice/playable';
 import { combineSubscriptions } from '../../utils/subscriptions';
 import { getToday, useClockStore } from '../clockStore';
 import { useContentStore } from '../contentStore';

@@ -1,5 +1,5 @@
 import { getServices } from '../../services/appServices';
-import { recordSeek } from '../../utils/listeningMeter';
+import { recordSeek } from '../../utils/practice/listeningMeter';
 import { renewStaleSession } from './activePractice';
 import { clampPosition, loadAudio, unloadAudio } from './audioLoader';
 import { usePlaybackStore } from './playbackStore';

@@ -6,7 +6,7 @@ import dayjs from 'dayjs';
 import type { RunKey } from '../../types/journal';
 import type { HistoryEntry } from '../courseRun';
 import type { CurrentCourse } from '../currentCourse';
-import { getCourseAttribution } from '../practiceSession';
+import { getCourseAttribution } from '../practice/practiceSession';
 import { getCurrentRunWeek, isCurrentRun, isSameRun } from './runs';
 
 interface MoodSources {

@@ -6,7 +6,7 @@ import { resumePlayback, seekPlayback } from '@stillpond/app/stores/playback/tra
 import { removeSession } from '@stillpond/app/stores/practiceHistory';
 import { refreshContent } from '@stillpond/app/stores/refreshStore';
 import { endMemberSession } from '@stillpond/app/stores/sessionStore';
-import { buildTimerAudio } from '@stillpond/app/utils/timerAudio';
+import { buildTimerAudio } from '@stillpond/app/utils/practice/timerAudio';
 
 import { COURSES, TRACKS } from '../../fakeServer/fixtures';
 import { emitAppState } from '../rig/systemEvents';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_HEIGHT, MIN_TARGET_SIZE, spacing } from '../../../constants/spacing';
+import { MAX_HEADER_FONT_SCALE } from '../../../constants/typography';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
-import { MAX_HEADER_FONT_SCALE } from '../../../constants/typography';
 
 export interface SubpageHeaderProps {
   title: string;

@@ -7,13 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius } from '../../../constants/radius';
 import { spacing } from '../../../constants/spacing';
+import { MAX_HEADER_FONT_SCALE } from '../../../constants/typography';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
 import { ConfirmDialogHost } from './ConfirmDialogHost';
 import { Overlay } from './Overlay';
 import { ToastHost } from './ToastHost';
-import { MAX_HEADER_FONT_SCALE } from '../../../constants/typography';
 
 interface BottomSheetProps {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useReduceMotion } from '../../../hooks/useReduceMotion';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 interface OverlayProps {
   label: string;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/spacing';
+import { MAX_HEADER_FONT_SCALE } from '../../../constants/typography';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import type { SingleChoiceProps } from '../../../types/choice';
 import { Touchable } from '../buttons/Touchable';
 import { Text } from '../text/Text';
-import { MAX_HEADER_FONT_SCALE } from '../../../constants/typography';
 
 /** The tabs share the width, and wrap when large text does not fit. */
 export function UnderlineTabs<Value>({

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../constants/spacing';
+import { MAX_HEADER_FONT_SCALE } from '../../../constants/typography';
 import type { CurrentCourse } from '../../../utils/currentCourse';
 import { CourseMap } from '../../art/CourseMap';
 import { Touchable } from '../../common/buttons/Touchable';
 import { Icon } from '../../common/icon/Icon';
 import { Text } from '../../common/text/Text';
-import { MAX_HEADER_FONT_SCALE } from '../../../constants/typography';
 
 interface CourseSceneProps {
   current: CurrentCourse;

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useResumablePractice } from '../../../hooks/practice/useResumablePractice';
+import { useStartPractice } from '../../../hooks/practice/useStartPractice';
 import { useRecords } from '../../../hooks/useRecords';
-import { useResumablePractice } from '../../../hooks/useResumablePractice';
-import { useStartPractice } from '../../../hooks/useStartPractice';
 import { useToday } from '../../../hooks/useToday';
 import { useContentStore } from '../../../stores/contentStore';
 import { practiceSessionStore } from '../../../stores/recordStores';
 import type { CurrentCourse } from '../../../utils/currentCourse';
-import { isSamePractice } from '../../../utils/practice';
+import { isSamePractice } from '../../../utils/practice/playable';
 import { isPractisedOn, listTodaysPractices, type PlannedPractice } from '../../../utils/weekPlan';
 import { TextLink } from '../../common/buttons/TextLink';
 import { PracticeCard } from './PracticeCard';

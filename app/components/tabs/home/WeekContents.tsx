@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useContentStore } from '../../../stores/contentStore';
-import { listWeekTracks } from '../../../utils/trackSections';
+import { listWeekTracks } from '../../../utils/practice/trackSections';
 import { ListRow } from '../../common/rows/ListRow';
 import { RowGroup } from '../../common/rows/RowGroup';
 import { EmptyState } from '../../common/states/EmptyState';

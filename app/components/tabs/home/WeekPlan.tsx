@@ -3,7 +3,7 @@ import type { Course } from '@stillpond/contract/records/course';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStartPractice } from '../../../hooks/useStartPractice';
+import { useStartPractice } from '../../../hooks/practice/useStartPractice';
 import { useContentStore } from '../../../stores/contentStore';
 import { listPlannedPractices, type PlannedPractice } from '../../../utils/weekPlan';
 import { ListRow } from '../../common/rows/ListRow';

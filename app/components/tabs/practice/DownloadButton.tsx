@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ColorRole } from '../../../constants/colors';
-import { useDownloadProgress } from '../../../hooks/useDownloadProgress';
+import { useDownloadProgress } from '../../../hooks/practice/useDownloadProgress';
 import { downloadTracks, removeDownloads } from '../../../stores/downloads/downloadActions';
 import { IconButton } from '../../common/buttons/IconButton';
 

@@ -2,7 +2,7 @@ import type { Track } from '@stillpond/contract/records/content';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDownloadProgress } from '../../../hooks/useDownloadProgress';
+import { useDownloadProgress } from '../../../hooks/practice/useDownloadProgress';
 import { IconLabel } from '../../common/text/IconLabel';
 
 const STATUS_ICONS = {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDownloadProgress } from '../../../hooks/useDownloadProgress';
+import { useDownloadProgress } from '../../../hooks/practice/useDownloadProgress';
 import { removeDownloads } from '../../../stores/downloads/downloadActions';
 import { Cover } from '../../art/Cover';
 import { IconButton } from '../../common/buttons/IconButton';

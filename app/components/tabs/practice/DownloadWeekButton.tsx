@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../../../constants/spacing';
-import { useDownloadProgress } from '../../../hooks/useDownloadProgress';
+import { useDownloadProgress } from '../../../hooks/practice/useDownloadProgress';
 import { cancelDownloads, downloadTracks } from '../../../stores/downloads/downloadActions';
 import { TextLink } from '../../common/buttons/TextLink';
 import { IconLabel } from '../../common/text/IconLabel';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/spacing';
-import { useCourseTracks } from '../../../hooks/useCourseTracks';
-import { groupMeditations } from '../../../utils/trackSections';
+import { useCourseTracks } from '../../../hooks/practice/useCourseTracks';
+import { groupMeditations } from '../../../utils/practice/trackSections';
 import { ChipGroup } from '../../common/chips/ChipGroup';
 import { PageSectionList } from '../../common/layout/PageSectionList';
 import type { RefreshProps } from '../../common/layout/useRefreshControl';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Playable } from '../../../types/playback';
 import { formatDuration } from '../../../utils/durationFormat';
-import { getPlayableDurationSec, getPlayableTitle } from '../../../utils/practice';
+import { getPlayableDurationSec, getPlayableTitle } from '../../../utils/practice/playable';
 import { Cover } from '../../art/Cover';
 import { ListRow } from '../../common/rows/ListRow';
 

@@ -3,25 +3,25 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useConfirm } from '../../../hooks/useConfirm';
+import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useToday } from '../../../hooks/useToday';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { removeSession, saveSessionForm } from '../../../stores/practiceHistory';
-import { getSessionTitle } from '../../../utils/practiceSession';
+import { getSessionTitle } from '../../../utils/practice/practiceSession';
 import {
   getSessionFormDefaults,
   sessionFormSchema,
   type SessionInput,
-} from '../../../utils/sessionForm';
+} from '../../../utils/practice/sessionForm';
+import { SubmitButton } from '../../account/SubmitButton';
 import { TextLink } from '../../common/buttons/TextLink';
 import { FormTextField } from '../../common/fields/FormTextField';
 import { PageScroll } from '../../common/layout/PageScroll';
 import { Subpage } from '../../common/layout/Subpage';
 import { FormDateField } from '../../pickers/FormDateField';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
-import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { SubmitButton } from '../../account/SubmitButton';
 
 interface SessionFormProps {
   session: SessionInput;

@@ -7,7 +7,7 @@ import { useToday } from '../../../hooks/useToday';
 import { useSettingsStore } from '../../../stores/settingsStore';
 import { formatRelativeDay } from '../../../utils/dateFormat';
 import { formatDuration } from '../../../utils/durationFormat';
-import { getSessionTitle } from '../../../utils/practiceSession';
+import { getSessionTitle } from '../../../utils/practice/practiceSession';
 import { Icon } from '../../common/icon/Icon';
 import { ListRow } from '../../common/rows/ListRow';
 

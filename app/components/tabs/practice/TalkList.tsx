@@ -2,8 +2,8 @@ import type { Course } from '@stillpond/contract/records/course';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCourseTracks } from '../../../hooks/useCourseTracks';
-import { groupTalks } from '../../../utils/trackSections';
+import { useCourseTracks } from '../../../hooks/practice/useCourseTracks';
+import { groupTalks } from '../../../utils/practice/trackSections';
 import { PageSectionList } from '../../common/layout/PageSectionList';
 import type { RefreshProps } from '../../common/layout/useRefreshControl';
 import { EmptyState } from '../../common/states/EmptyState';

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/spacing';
-import { useDownloadProgress } from '../../../hooks/useDownloadProgress';
+import { useDownloadProgress } from '../../../hooks/practice/useDownloadProgress';
+import { useStartPractice } from '../../../hooks/practice/useStartPractice';
 import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
-import { useStartPractice } from '../../../hooks/useStartPractice';
 import { Cover } from '../../art/Cover';
 import { Badge } from '../../common/badge/Badge';
 import { Touchable } from '../../common/buttons/Touchable';

@@ -11,14 +11,14 @@ import { Subpage } from '../../../components/common/layout/Subpage';
 import { EmptyState } from '../../../components/common/states/EmptyState';
 import { SectionHeading } from '../../../components/common/text/SectionHeading';
 import { PlayableRow } from '../../../components/tabs/practice/PlayableRow';
-import { useStartPractice } from '../../../hooks/useStartPractice';
-import { useTracksByDownloadStatus } from '../../../hooks/useTracksByDownloadStatus';
+import { useStartPractice } from '../../../hooks/practice/useStartPractice';
+import { useTracksByDownloadStatus } from '../../../hooks/practice/useTracksByDownloadStatus';
 import { useContentStore } from '../../../stores/contentStore';
 import { requestDownloads } from '../../../stores/downloads/downloadActions';
 import { useNetworkStore } from '../../../stores/networkStore';
 import type { RootScreenProps } from '../../../types/navigation/root';
 import type { Playable } from '../../../types/playback';
-import { getPractice } from '../../../utils/practice';
+import { getPractice } from '../../../utils/practice/playable';
 import { showToast } from '../../../utils/toast';
 
 const DEFAULT_SIT_SEC = 600;

@@ -7,8 +7,8 @@ import { MoodPicker } from '../../../components/common/fields/MoodPicker';
 import { IconLabel } from '../../../components/common/text/IconLabel';
 import { SectionHeading } from '../../../components/common/text/SectionHeading';
 import { FinishPage } from '../../../components/tabs/practice/FinishPage';
+import { useSessionMood } from '../../../hooks/practice/useSessionMood';
 import { useRecord } from '../../../hooks/useRecords';
-import { useSessionMood } from '../../../hooks/useSessionMood';
 import { practiceSessionStore } from '../../../stores/recordStores';
 import type { RootScreenProps } from '../../../types/navigation/root';
 

@@ -8,7 +8,7 @@ import { RowGroup } from '../../../components/common/rows/RowGroup';
 import { EmptyState } from '../../../components/common/states/EmptyState';
 import { LoadGate } from '../../../components/common/states/LoadGate';
 import { SessionRow } from '../../../components/tabs/practice/SessionRow';
-import { usePracticeHistory } from '../../../hooks/usePracticeHistory';
+import { usePracticeHistory } from '../../../hooks/practice/usePracticeHistory';
 import type { RootScreenProps } from '../../../types/navigation/root';
 import { formatDate } from '../../../utils/dateFormat';
 import { groupIntoSections } from '../../../utils/sections';

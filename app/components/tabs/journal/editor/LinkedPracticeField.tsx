@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { usePracticeHistory } from '../../../../hooks/usePracticeHistory';
+import { usePracticeHistory } from '../../../../hooks/practice/usePracticeHistory';
 import { useToday } from '../../../../hooks/useToday';
 import { formatRelativeDay, formatTime } from '../../../../utils/dateFormat';
 import { joinDetails } from '../../../../utils/journal/journalText';
 import type { NoteValues } from '../../../../utils/journal/notes';
-import { getSessionTitle } from '../../../../utils/practiceSession';
+import { getSessionTitle } from '../../../../utils/practice/practiceSession';
 import { PickerField } from '../../../common/fields/PickerField';
 import { BottomSheet } from '../../../common/overlays/BottomSheet';
 import { RadioGroup } from '../../../common/rows/RadioGroup';

@@ -10,7 +10,7 @@ import { practiceSessionStore } from '../../../../stores/recordStores';
 import { formatRelativeDay } from '../../../../utils/dateFormat';
 import { joinDetails } from '../../../../utils/journal/journalText';
 import { describeMood, getNotePreview, type NoteValues } from '../../../../utils/journal/notes';
-import { getSessionTitle } from '../../../../utils/practiceSession';
+import { getSessionTitle } from '../../../../utils/practice/practiceSession';
 import { Companion } from '../../../art/Companion';
 import { Badge } from '../../../common/badge/Badge';
 import { Touchable } from '../../../common/buttons/Touchable';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { REMINDER_DEFAULTS } from '../../../../constants/reminders';
 import { useCurrentCourse } from '../../../../hooks/useCurrentCourse';
 import { useToday } from '../../../../hooks/useToday';
 import { areRemindersAvailable } from '../../../../services/reminderService';
@@ -11,7 +12,6 @@ import { RowGroup } from '../../../common/rows/RowGroup';
 import { CalendarReminderRow } from './CalendarReminderRow';
 import { DailyReminderRow } from './DailyReminderRow';
 import { NotificationReminderRow } from './NotificationReminderRow';
-import { REMINDER_DEFAULTS } from '../../../../constants/reminders';
 
 export function ReminderSettings({
   onOpenBreathingSpaces,

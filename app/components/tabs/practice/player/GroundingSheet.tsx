@@ -9,7 +9,7 @@ import { canPlayNow } from '../../../../stores/downloads/downloadsStore';
 import { beginPractice, endPractice } from '../../../../stores/playback/activePractice';
 import { resumePlayback } from '../../../../stores/playback/transport';
 import type { Playable } from '../../../../types/playback';
-import { findGentlerPractice } from '../../../../utils/gentlerPractice';
+import { findGentlerPractice } from '../../../../utils/practice/gentlerPractice';
 import { Button } from '../../../common/buttons/Button';
 import { ButtonRow } from '../../../common/buttons/ButtonRow';
 import { TextLink } from '../../../common/buttons/TextLink';

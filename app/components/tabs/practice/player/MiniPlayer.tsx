@@ -9,7 +9,7 @@ import { createStylesHook } from '../../../../hooks/createStylesHook';
 import { endPractice } from '../../../../stores/playback/activePractice';
 import { selectRemainingSec, usePlaybackStore } from '../../../../stores/playback/playbackStore';
 import { formatClockDuration } from '../../../../utils/durationFormat';
-import { getPlayableTitle } from '../../../../utils/practice';
+import { getPlayableTitle } from '../../../../utils/practice/playable';
 import { Companion } from '../../../art/Companion';
 import { IconButton } from '../../../common/buttons/IconButton';
 import { Touchable } from '../../../common/buttons/Touchable';

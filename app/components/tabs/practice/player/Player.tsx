@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { usePlaybackStore } from '../../../../stores/playback/playbackStore';
 import { pausePlayback } from '../../../../stores/playback/transport';
 import type { Playable } from '../../../../types/playback';
-import { getPlayableDurationSec } from '../../../../utils/practice';
+import { getPlayableDurationSec } from '../../../../utils/practice/playable';
 import { PondScene } from '../../../art/PondScene';
 import { ScenePage } from '../../../common/layout/ScenePage';
 import { GroundingSheet } from './GroundingSheet';

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../../constants/spacing';
+import { useDownloadProgress } from '../../../../hooks/practice/useDownloadProgress';
 import { useCurrentCourse } from '../../../../hooks/useCurrentCourse';
-import { useDownloadProgress } from '../../../../hooks/useDownloadProgress';
 import { useContentStore } from '../../../../stores/contentStore';
 import type { Playable } from '../../../../types/playback';
-import { getPlayableTitle } from '../../../../utils/practice';
-import { getCurrentWeek, listCourseTracks } from '../../../../utils/trackSections';
+import { getPlayableTitle } from '../../../../utils/practice/playable';
+import { getCurrentWeek, listCourseTracks } from '../../../../utils/practice/trackSections';
 import { Badge } from '../../../common/badge/Badge';
 import { Text } from '../../../common/text/Text';
 import { DownloadLabel } from '../DownloadLabel';

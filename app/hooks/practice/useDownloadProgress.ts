@@ -6,8 +6,8 @@ import {
   selectDownloadStatus,
   sumAudioBytes,
   useDownloadsStore,
-} from '../stores/downloads/downloadsStore';
-import { formatFileSize } from '../utils/fileSizeFormat';
+} from '../../stores/downloads/downloadsStore';
+import { formatFileSize } from '../../utils/fileSizeFormat';
 
 interface DownloadProgress {
   status: DownloadStatus;

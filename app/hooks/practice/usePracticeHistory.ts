@@ -1,8 +1,8 @@
 import type { PracticeSession } from '@stillpond/contract/records/personal';
 import { useMemo } from 'react';
 
-import { practiceSessionStore } from '../stores/recordStores';
-import { useRecords } from './useRecords';
+import { practiceSessionStore } from '../../stores/recordStores';
+import { useRecords } from '../useRecords';
 
 interface PracticeHistory extends Omit<ReturnType<typeof useRecords>, 'records'> {
   /** Newest first. */

@@ -1,4 +1,4 @@
-import type { AudioSnapshot } from '../types/audio';
+import type { AudioSnapshot } from '../../types/audio';
 
 /** How late a snapshot may arrive. Well under the lock screen's 10 s skip. */
 const JITTER_TOLERANCE_SEC = 1;

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { runInBackground } from '../services/crashService';
-import { readSessionMood, saveSessionMood } from '../stores/sessionNote';
-import { getErrorMessage } from '../utils/errorMessage';
-import { showErrorToast } from '../utils/toast';
+import { runInBackground } from '../../services/crashService';
+import { readSessionMood, saveSessionMood } from '../../stores/sessionNote';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { showErrorToast } from '../../utils/toast';
 
 interface SessionMood {
   /** The mood that is stored, so a failed save never looks saved. */

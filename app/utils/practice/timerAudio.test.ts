@@ -1,6 +1,6 @@
 import { BELL_DURATION_SEC } from '@stillpond/contract/audio/bell';
 
-import timerBell from '../assets/audio/timerBell.json';
+import timerBell from '../../assets/audio/timerBell.json';
 import { buildTimerAudio } from './timerAudio';
 
 const { frameBytes, frameDurationSec } = timerBell;

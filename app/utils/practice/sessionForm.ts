@@ -7,9 +7,9 @@ import { getDisplayMinutes, isSessionCompleted } from '@stillpond/contract/rules
 import dayjs from 'dayjs';
 import { z } from 'zod';
 
-import { i18n } from '../configs/i18n';
-import type { RecordInput } from '../types/records';
-import type { CurrentCourse } from './currentCourse';
+import { i18n } from '../../configs/i18n';
+import type { RecordInput } from '../../types/records';
+import type { CurrentCourse } from '../currentCourse';
 import { getCourseAttribution } from './practiceSession';
 
 export type SessionInput = RecordInput<PracticeSession>;

@@ -3,13 +3,13 @@ import type { Practice } from '@stillpond/contract/records/course';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useContentStore } from '../stores/contentStore';
-import { canPlayNow } from '../stores/downloads/downloadsStore';
-import { beginPractice } from '../stores/playback/activePractice';
-import { usePlaybackStore } from '../stores/playback/playbackStore';
-import { resumePlayback } from '../stores/playback/transport';
-import { findPlayable, getPractice, isSamePractice } from '../utils/practice';
-import { showErrorToast } from '../utils/toast';
+import { useContentStore } from '../../stores/contentStore';
+import { canPlayNow } from '../../stores/downloads/downloadsStore';
+import { beginPractice } from '../../stores/playback/activePractice';
+import { usePlaybackStore } from '../../stores/playback/playbackStore';
+import { resumePlayback } from '../../stores/playback/transport';
+import { findPlayable, getPractice, isSamePractice } from '../../utils/practice/playable';
+import { showErrorToast } from '../../utils/toast';
 
 function isActivePractice(practice: Practice): boolean {
   const playable = usePlaybackStore.getState().practice?.playable;

@@ -1,8 +1,8 @@
 import type { Practice } from '@stillpond/contract/records/course';
 import { getDisplayMinutes } from '@stillpond/contract/rules/listening';
 
-import { selectRemainingSec, usePlaybackStore } from '../stores/playback/playbackStore';
-import { getPlayableTitle, getPractice } from '../utils/practice';
+import { selectRemainingSec, usePlaybackStore } from '../../stores/playback/playbackStore';
+import { getPlayableTitle, getPractice } from '../../utils/practice/playable';
 
 interface ResumablePractice {
   practice: Practice;

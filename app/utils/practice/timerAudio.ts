@@ -1,5 +1,5 @@
-import timerBell from '../assets/audio/timerBell.json';
-import type { Timer } from '../types/playback';
+import timerBell from '../../assets/audio/timerBell.json';
+import type { Timer } from '../../types/playback';
 
 const FRAME_HEADER_BYTES = 4;
 

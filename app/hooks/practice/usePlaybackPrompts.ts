@@ -2,9 +2,9 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { takeFinishedSessionId } from '../stores/playback/activePractice';
-import { usePlaybackStore } from '../stores/playback/playbackStore';
-import { showErrorToast } from '../utils/toast';
+import { takeFinishedSessionId } from '../../stores/playback/activePractice';
+import { usePlaybackStore } from '../../stores/playback/playbackStore';
+import { showErrorToast } from '../../utils/toast';
 
 /**
  * With the Player closed, opens the finish screen and reports failures. It waits until the tabs

@@ -1,8 +1,8 @@
 import type { Track } from '@stillpond/contract/records/content';
 import type { Practice } from '@stillpond/contract/records/course';
 
-import { i18n } from '../configs/i18n';
-import type { Playable } from '../types/playback';
+import { i18n } from '../../configs/i18n';
+import type { Playable } from '../../types/playback';
 
 export function isSamePractice(first: Practice, second: Practice): boolean {
   return first.kind === 'track'

@@ -3,9 +3,9 @@ import type { Course } from '@stillpond/contract/records/course';
 import { getTrackWeek, listAssignedTrackIds } from '@stillpond/contract/rules/coursePlan';
 import { getLengthBand, type LengthBand } from '@stillpond/contract/rules/listening';
 
-import { i18n } from '../configs/i18n';
-import type { CurrentCourse } from './currentCourse';
-import { groupIntoSections, type Section } from './sections';
+import { i18n } from '../../configs/i18n';
+import type { CurrentCourse } from '../currentCourse';
+import { groupIntoSections, type Section } from '../sections';
 
 const MEDITATION_SECTION_KEYS = ['thisWeek', 'later', 'earlier', 'byWeek', 'anyTime'] as const;
 type MeditationSectionKey = (typeof MEDITATION_SECTION_KEYS)[number];

@@ -4,11 +4,11 @@ import type { PracticeSession } from '@stillpond/contract/records/personal';
 import { getCoursePosition } from '@stillpond/contract/rules/courseWeek';
 import { isSessionCompleted } from '@stillpond/contract/rules/listening';
 
-import { i18n } from '../configs/i18n';
-import type { ActivePractice } from '../types/playback';
-import type { RecordInput } from '../types/records';
-import type { CurrentCourse } from './currentCourse';
-import { getPlayableDurationSec } from './practice';
+import { i18n } from '../../configs/i18n';
+import type { ActivePractice } from '../../types/playback';
+import type { RecordInput } from '../../types/records';
+import type { CurrentCourse } from '../currentCourse';
+import { getPlayableDurationSec } from './playable';
 
 const MIN_LOGGED_SEC = 60;
 

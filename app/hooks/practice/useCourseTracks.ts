@@ -2,10 +2,10 @@ import type { Track } from '@stillpond/contract/records/content';
 import type { Course } from '@stillpond/contract/records/course';
 import { useMemo } from 'react';
 
-import { useContentStore } from '../stores/contentStore';
-import { isWeekComingUp } from '../utils/currentCourse';
-import { getCurrentWeek, listCourseTracks } from '../utils/trackSections';
-import { useCurrentCourse } from './useCurrentCourse';
+import { useContentStore } from '../../stores/contentStore';
+import { isWeekComingUp } from '../../utils/currentCourse';
+import { getCurrentWeek, listCourseTracks } from '../../utils/practice/trackSections';
+import { useCurrentCourse } from '../useCurrentCourse';
 
 interface CourseTracks {
   /** See `listCourseTracks`. */

@@ -1,7 +1,7 @@
 import type { Track, TrackCover } from '@stillpond/contract/records/content';
 
-import type { Playable } from '../types/playback';
-import { getPlayableDurationSec } from './practice';
+import type { Playable } from '../../types/playback';
+import { getPlayableDurationSec } from './playable';
 
 /** In order of preference. Other kinds of practice may ask too much of someone in distress. */
 const GENTLE_COVERS: TrackCover[] = ['grounding', 'breathingSpace', 'sounds', 'breath'];

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { AudioState } from '../types/audio';
+import type { AudioState } from '../../types/audio';
 import { createListeningMeter, recordSeek, recordSnapshot } from './listeningMeter';
 
 function createSnapshot(state: AudioState, positionSec: number, timeSec: number, playbackRate = 1) {
