@@ -7,7 +7,7 @@ import { describe, expect, test } from 'vitest';
 
 import { signInAsStaff } from '../rig/callers';
 import { setUpServer } from '../rig/setUpServer';
-import { uploadFile } from './files';
+import { createWav, uploadFile } from './files';
 
 const server = await setUpServer();
 const staff = await signInAsStaff(server);
@@ -70,6 +70,20 @@ describe('no file is left behind by an upload that', () => {
 
     upload.destroy();
 
+    await expect.poll(listMediaFiles).toEqual([]);
+  });
+
+  test('is cancelled during its compression', async () => {
+    const controller = new AbortController();
+    const body = new FormData();
+    body.append('file', new Blob([await createWav('pcm-s16', 8_000, 1, 600)]));
+    const { path } = uploadRoutes.audio;
+    const response = staff.fetch(path, { method: 'POST', body, signal: controller.signal });
+    await expect.poll(listMediaFiles).toHaveLength(2);
+
+    controller.abort();
+
+    await expect(response).rejects.toThrow();
     await expect.poll(listMediaFiles).toEqual([]);
   });
 });

@@ -9,17 +9,18 @@ export function readFixture(name: string) {
   return readFileSync(new URL(`fixtures/${name}`, import.meta.url));
 }
 
-/** Two seconds of a tone. */
+/** A steady tone. */
 export async function createWav(
   codec: 'pcm-s16' | 'pcm-s24' | 'pcm-f32' = 'pcm-s16',
   sampleRate = 44_100,
   numberOfChannels = 2,
+  durationSec = 2,
 ) {
   const output = new Output({ format: new WavOutputFormat(), target: new BufferTarget() });
   const source = new AudioSampleSource({ codec });
   output.addAudioTrack(source);
   await output.start();
-  const length = 2 * sampleRate * numberOfChannels;
+  const length = durationSec * sampleRate * numberOfChannels;
   const data = Float32Array.from({ length }, (_, index) => Math.sin(index / 40) / 4);
   const sample = new AudioSample({
     data,

@@ -16,6 +16,9 @@ export interface PreparedFile extends MediaFormat {
   title?: string;
 }
 
+/** @param signal Stops a long conversion. */
+export type FilePreparer = (paths: UploadPaths, signal?: AbortSignal) => Promise<PreparedFile>;
+
 export function createUnsupportedFileError(message: string): ApiError {
   return new ApiError('unsupported_media', message);
 }

@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 
 import { registerAacEncoder } from '@mediabunny/aac-encoder';
+import { noop } from 'es-toolkit';
 import {
   Conversion,
   type ConversionAudioOptions,
@@ -27,14 +28,20 @@ const runExclusively = pLimit(1);
 registerAacEncoder();
 
 /** Writes `input` as mono AAC in an M4A file whose index precedes the audio. */
-export function compressToAac(input: Input, outputPath: string): Promise<void> {
+export function compressToAac(
+  input: Input,
+  outputPath: string,
+  signal?: AbortSignal,
+): Promise<void> {
   return runExclusively(async () => {
+    signal?.throwIfAborted();
     const output = new Output({
       format: new Mp4OutputFormat({ fastStart: 'reserve' }),
       target: await createFileTarget(outputPath),
     });
     const conversion = await Conversion.init({ input, output, audio: getAudioOptions, tags: {} });
-    await conversion.execute();
+    signal?.addEventListener('abort', () => void conversion.cancel().catch(noop));
+    await conversion.execute().finally(() => signal?.throwIfAborted());
   });
 }
 

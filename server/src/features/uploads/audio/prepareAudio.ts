@@ -11,7 +11,10 @@ const SELF_CONTAINED_FORMATS = ALL_FORMATS.filter((format) => format !== HLS);
 Logging.level = LogLevel.Silent;
 
 /** Accepts MP3 and AAC unchanged, and compresses WAV. */
-export async function prepareAudio({ inputPath, outputPath }: UploadPaths): Promise<PreparedFile> {
+export async function prepareAudio(
+  { inputPath, outputPath }: UploadPaths,
+  signal?: AbortSignal,
+): Promise<PreparedFile> {
   const input = new Input({
     source: new FilePathSource(inputPath),
     formats: SELF_CONTAINED_FORMATS,
@@ -19,7 +22,7 @@ export async function prepareAudio({ inputPath, outputPath }: UploadPaths): Prom
   try {
     const { extension, ...details } = await inspectAudio(input, inputPath);
     if (extension !== 'wav') return { ...details, extension, path: inputPath };
-    await compressToAac(input, outputPath);
+    await compressToAac(input, outputPath, signal);
     return { ...details, extension: 'm4a', path: outputPath };
   } finally {
     input.dispose();
