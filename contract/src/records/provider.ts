@@ -3,8 +3,17 @@ import { z } from 'zod';
 import { emailSchema, labelSchema, markdownSchema, titleSchema, webUrlSchema } from '../fields';
 import { LIMITS } from '../limits';
 
+/** A number that is copied from a web page or an address book has invisible marks and odd dashes. */
+function normalizePhoneNumber(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[\u200B-\u200F\u202A-\u202E]/g, '')
+    .replace(/[\u2010-\u2015]/g, '-');
+}
+
 const phoneNumberSchema = z
   .string('Please give a phone number.')
+  .overwrite(normalizePhoneNumber)
   .trim()
   .regex(/^(?=.*\d)\+?[\d ()./-]{3,30}$/, 'Please give a phone number in digits.');
 
@@ -24,7 +33,7 @@ export const providerSchema = z.object({
   appStoreUrl: webUrlSchema.nullable(),
   playStoreUrl: webUrlSchema.nullable(),
   /** Completes the sentence "We usually reply within …". */
-  replyTime: labelSchema,
+  replyTime: labelSchema.overwrite((text) => text.replace(/^(?:within\s+)?(.+?)\.?$/i, '$1')),
   crisisLines: z.array(crisisLineSchema).max(LIMITS.listLength),
   guidelinesMarkdown: markdownSchema,
   privacyMarkdown: markdownSchema,

@@ -15,8 +15,8 @@ type SettingsRow = Selectable<DB['providerSettings']>;
 
 const settingsResource: AdminResource<SettingsRow, ProviderSettings, Provider> = {
   table: 'providerSettings',
-  noun: 'provider',
-  getLabel: ({ name }) => name,
+  noun: 'settings',
+  getLabel: () => '',
   selectRows: (db) => db.selectFrom('providerSettings').selectAll(),
   searchColumns: [],
   toRecord: toSettings,
