@@ -3,10 +3,15 @@ import { Box, Button, Stack, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import { Link } from 'react-router';
 
+export interface BackLink {
+  to: string;
+  label: string;
+}
+
 export interface PageProps {
   title: string;
   subtitle?: ReactNode;
-  backLink?: { to: string; label: string };
+  backLink?: BackLink;
   actions?: ReactNode;
   children?: ReactNode;
 }
@@ -33,15 +38,19 @@ export function Page({ title, subtitle, backLink, actions, children }: PageProps
         spacing={1.5}
         sx={{ flexWrap: 'wrap', alignItems: 'center', displayPrint: 'none' }}
       >
-        <Box sx={{ flex: '1 1 280px', minWidth: 0, overflowWrap: 'anywhere' }}>
+        <Box sx={{ flex: '1 1 360px', minWidth: 0, overflowWrap: 'anywhere' }}>
           <Typography variant="h1">{title}</Typography>
           {subtitle && (
-            <Typography variant="caption" component="p" color="textSecondary">
+            <Typography variant="caption" component="p" color="textSecondary" sx={{ mt: 0.5 }}>
               {subtitle}
             </Typography>
           )}
         </Box>
-        {actions}
+        {actions && (
+          <Stack direction="row" spacing={1.5} sx={{ flexWrap: 'wrap' }}>
+            {actions}
+          </Stack>
+        )}
       </Stack>
       {children}
     </Stack>

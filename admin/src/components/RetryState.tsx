@@ -1,7 +1,7 @@
 import { Button } from '@mui/material';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '../api/ApiError';
+import { getErrorMessage, hasErrorCode } from '../api/ApiError';
 import { EmptyState } from './EmptyState';
 
 interface RetryStateProps {
@@ -10,6 +10,9 @@ interface RetryStateProps {
 }
 
 export function RetryState({ error, onRetry }: RetryStateProps): ReactElement {
+  if (hasErrorCode(error, 'not_found')) {
+    return <EmptyState title="There is nothing here" message={getErrorMessage(error)} />;
+  }
   return (
     <div role="alert">
       <EmptyState

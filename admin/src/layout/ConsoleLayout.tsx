@@ -1,10 +1,11 @@
 import MenuRounded from '@mui/icons-material/MenuRounded';
-import { AppBar, Box, Drawer, IconButton, useMediaQuery } from '@mui/material';
+import { AppBar, Badge, Box, Drawer, IconButton, useMediaQuery } from '@mui/material';
 import { type ReactElement, type ReactNode, Suspense, useEffect, useRef, useState } from 'react';
 import { useLocation } from 'react-router';
 
 import { LoadingState } from '../components/LoadingState';
 import { SessionExpiredDialog } from '../features/auth/SessionExpiredDialog';
+import { useWaitingCounts } from '../features/community/useWaitingCounts';
 import { Logo } from './Logo';
 import { Sidebar } from './Sidebar';
 
@@ -51,6 +52,8 @@ export function ConsoleLayout({ children }: { children: ReactNode }): ReactEleme
 /** Replaces the permanent sidebar in a narrow window. */
 function TopBar(): ReactElement {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { inbox, reports } = useWaitingCounts();
+  const waitingCount = inbox + reports;
   return (
     <AppBar
       position="sticky"
@@ -66,12 +69,14 @@ function TopBar(): ReactElement {
       }}
     >
       <IconButton
-        aria-label="Menu"
+        aria-label={waitingCount > 0 ? `Menu, ${waitingCount} waiting` : 'Menu'}
         color="inherit"
         aria-expanded={isMenuOpen}
         onClick={() => setIsMenuOpen(true)}
       >
-        <MenuRounded />
+        <Badge color="secondary" variant="dot" badgeContent={waitingCount}>
+          <MenuRounded />
+        </Badge>
       </IconButton>
       <Logo />
       <Drawer

@@ -44,8 +44,10 @@ export function createFieldOverrides(colors: Colors): ThemeOptions['components']
       },
     },
     MuiFormHelperText: {
-      styleOverrides: { root: { marginInline: 0, fontSize: '0.8125rem', lineHeight: 1.45 } },
+      styleOverrides: { root: { margin: '4px 0', fontSize: '0.8125rem', lineHeight: 1.45 } },
     },
+    // Spaces alone leave a field empty, so an optional one does not ask to be filled in.
+    RaTextInput: { defaultProps: { parse: (text: string) => (text.trim() ? text : null) } },
     RaSelectInput: { styleOverrides: { root: { minWidth: 0, margin: 0 } } },
     RaCheckboxGroupInput: {
       styleOverrides: {

@@ -27,7 +27,7 @@ export function createSurfaceOverrides(colors: Colors): ThemeOptions['components
     },
     MuiDialog: {
       defaultProps: { fullWidth: true, maxWidth: 'xs' },
-      styleOverrides: { paper: { borderRadius: RADIUS.dialog } },
+      styleOverrides: { paper: { borderRadius: RADIUS.dialog, outline: 0 } },
     },
     MuiDialogTitle: {
       defaultProps: { variant: 'h2' },

@@ -58,6 +58,18 @@ test("a notice and its handout reach a guest's Home", async ({
   expect(await (await phone.request.get((await handoutRequest).url())).body()).toEqual(HANDOUT);
 });
 
+test('cancelling the next class moves it and posts a notice', async ({ backend, consolePage }) => {
+  const group = await createTuesdayGroup(backend);
+  await consolePage.clock.setFixedTime('2027-01-26T10:00:00Z');
+  await consolePage.goto(`/admin/#/groups/${group.id}/show`);
+
+  await consolePage.getByRole('button', { name: 'Cancel class' }).click();
+  await consolePage.getByRole('button', { name: 'Cancel it and post the notice' }).click();
+
+  await expect(consolePage.getByText('No class on Tue 26 Jan')).toBeVisible();
+  await expect(consolePage.getByRole('link', { name: '26 January is cancelled' })).toBeVisible();
+});
+
 test('revoking first says how many people it locks out, late joiners included', async ({
   backend,
   consolePage,

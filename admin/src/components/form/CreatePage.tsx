@@ -7,6 +7,7 @@ import { dataProvider } from '../../api/dataProvider';
 import { Page } from '../Page';
 import { useResourceName } from '../useResourceName';
 import { PageForm } from './PageForm';
+import { useBackLink } from './useBackLink';
 import { useFinishEditing } from './useFinishEditing';
 
 interface CreatePageProps {
@@ -18,7 +19,7 @@ interface CreatePageProps {
   schema: z.ZodType<FieldValues, FieldValues>;
   defaultValues?: FieldValues;
   saveLabel?: string;
-  /** The page to open after saving. Defaults to the list. */
+  /** The page to open after saving. Defaults to that of the back link. */
   getSavedPath?: (id: string) => string;
   children: ReactNode;
 }
@@ -32,15 +33,15 @@ export function CreatePage({
 }: CreatePageProps): ReactElement {
   const resource = useResourceName();
   const finishEditing = useFinishEditing();
-  const listPath = `/${resource}`;
+  const backLink = useBackLink(listLabel);
 
   async function createRecord(values: FieldValues): Promise<void> {
     const { data } = await dataProvider.create<AdminRecord>(resource, { data: values });
-    finishEditing('Saved.', getSavedPath?.(data.id) ?? listPath);
+    finishEditing('Saved.', getSavedPath?.(data.id) ?? backLink.to);
   }
 
   return (
-    <Page title={title} subtitle={subtitle} backLink={{ to: listPath, label: listLabel }}>
+    <Page title={title} subtitle={subtitle} backLink={backLink}>
       <PageForm {...formProps} onSubmit={createRecord} />
     </Page>
   );

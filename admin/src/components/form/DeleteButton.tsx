@@ -1,14 +1,15 @@
 import DeleteOutlineRounded from '@mui/icons-material/DeleteOutlineRounded';
-import { Box, Button, Link, Typography } from '@mui/material';
+import { Box, Link, Typography } from '@mui/material';
 import { ADMIN_API_PATH } from '@stillpond/contract/routes/admin/list';
 import type { Usage } from '@stillpond/contract/routes/admin/resource';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
 
 import { dataProvider } from '../../api/dataProvider';
 import { sendHttpRequest } from '../../api/http';
 import { ConfirmDialog } from '../ConfirmDialog';
+import { DialogButton } from '../DialogButton';
 import { QueryResult } from '../QueryResult';
 import { useResourceName } from '../useResourceName';
 import { useFinishEditing } from './useFinishEditing';
@@ -19,18 +20,20 @@ interface DeleteButtonProps {
   label?: string;
   /** Says what deleting the record does. */
   message: string;
+  /** The page to open after deleting. Defaults to the list. */
+  returnPath?: string;
 }
 
 /** Deletes a record after confirmation, or lists where it is still used. */
 export function DeleteButton(props: DeleteButtonProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <Button color="error" startIcon={<DeleteOutlineRounded />} onClick={() => setIsOpen(true)}>
-        {props.label ?? 'Delete'}
-      </Button>
-      {isOpen && <DeleteDialog {...props} onClose={() => setIsOpen(false)} />}
-    </>
+    <DialogButton
+      color="error"
+      startIcon={<DeleteOutlineRounded />}
+      renderDialog={(close) => <DeleteDialog {...props} onClose={close} />}
+    >
+      {props.label ?? 'Delete'}
+    </DialogButton>
   );
 }
 
@@ -38,6 +41,7 @@ function DeleteDialog({
   id,
   name,
   message,
+  returnPath,
   onClose,
 }: DeleteButtonProps & { onClose: () => void }): ReactElement {
   const resource = useResourceName();
@@ -51,7 +55,7 @@ function DeleteDialog({
 
   async function deleteRecord(): Promise<void> {
     await dataProvider.delete(resource, { id });
-    finishEditing('Deleted.', `/${resource}`);
+    finishEditing('Deleted.', returnPath ?? `/${resource}`);
   }
 
   const isInUse = Boolean(usages.data?.length);

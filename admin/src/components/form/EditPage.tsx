@@ -10,6 +10,7 @@ import { QueryResult } from '../QueryResult';
 import { useResourceName } from '../useResourceName';
 import { DeleteButton } from './DeleteButton';
 import { EditForm, type EditFormProps } from './EditForm';
+import { useBackLink } from './useBackLink';
 import { useFinishEditing } from './useFinishEditing';
 
 interface EditPageProps<Item extends AdminRecord> extends Pick<
@@ -24,7 +25,7 @@ interface EditPageProps<Item extends AdminRecord> extends Pick<
   /** Says what deleting does. Without it, the page has no Delete button. */
   deleteMessage?: string;
   deleteLabel?: string;
-  /** The page to open after saving. Defaults to the list. */
+  /** The page to open after saving. Defaults to that of the back link. */
   getSavedPath?: (id: string) => string;
 }
 
@@ -41,7 +42,7 @@ export function EditPage<Item extends AdminRecord>({
   const resource = useResourceName();
   const { id = '' } = useParams();
   const finishEditing = useFinishEditing();
-  const backLink = { to: `/${resource}`, label: listLabel };
+  const backLink = useBackLink(listLabel);
 
   async function fetchRecord(): Promise<Item> {
     return (await dataProvider.getOne<Item>(resource, { id })).data;
@@ -83,6 +84,8 @@ export function EditPage<Item extends AdminRecord>({
                     name={getTitle(record)}
                     label={deleteLabel}
                     message={deleteMessage}
+                    // The record's own page is deleted with it.
+                    returnPath={backLink.to.includes(id) ? undefined : backLink.to}
                   />
                 )
               }

@@ -12,6 +12,7 @@ import { useHasUnsavedChanges } from './useHasUnsavedChanges';
 interface FormDialogProps {
   title: string;
   submitLabel: string;
+  cancelLabel?: string;
   onClose: () => void;
 }
 
@@ -19,6 +20,7 @@ interface FormDialogProps {
 export function FormDialog<Schema extends z.ZodType<FieldValues, FieldValues>>({
   title,
   submitLabel,
+  cancelLabel = 'Cancel',
   onClose,
   children,
   ...formProps
@@ -35,7 +37,7 @@ export function FormDialog<Schema extends z.ZodType<FieldValues, FieldValues>>({
           </Stack>
         </DialogContent>
         <DialogActions>
-          <CancelButton ref={cancelButtonRef} onClose={onClose} />
+          <CancelButton ref={cancelButtonRef} label={cancelLabel} onClose={onClose} />
           <SubmitButton label={submitLabel} />
         </DialogActions>
       </SchemaForm>
@@ -45,10 +47,11 @@ export function FormDialog<Schema extends z.ZodType<FieldValues, FieldValues>>({
 
 interface CancelButtonProps {
   ref: Ref<HTMLButtonElement>;
+  label: string;
   onClose: () => void;
 }
 
-function CancelButton({ ref, onClose }: CancelButtonProps): ReactElement {
+function CancelButton({ ref, label, onClose }: CancelButtonProps): ReactElement {
   const hasUnsavedChanges = useHasUnsavedChanges();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -58,7 +61,7 @@ function CancelButton({ ref, onClose }: CancelButtonProps): ReactElement {
         variant="outlined"
         onClick={hasUnsavedChanges ? () => setIsConfirming(true) : onClose}
       >
-        Cancel
+        {label}
       </Button>
       {isConfirming && (
         <DiscardChangesDialog onConfirm={onClose} onClose={() => setIsConfirming(false)} />

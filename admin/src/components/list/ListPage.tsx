@@ -1,5 +1,5 @@
 import { Button } from '@mui/material';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Link } from 'react-router';
 
 import { Page, type PageProps } from '../Page';
@@ -9,6 +9,8 @@ import { ListCard, type ListCardProps } from './ListCard';
 interface ListPageProps extends Omit<PageProps, 'children'>, ListCardProps {
   /** The label of the button that opens the resource's create page. */
   createLabel?: string;
+  /** Tabs or a card, between the header and the list. */
+  aboveList?: ReactNode;
 }
 
 export function ListPage({
@@ -17,6 +19,7 @@ export function ListPage({
   backLink,
   actions,
   createLabel,
+  aboveList,
   ...listProps
 }: ListPageProps): ReactElement {
   const resource = useResourceName(listProps);
@@ -36,6 +39,7 @@ export function ListPage({
         </>
       }
     >
+      {aboveList}
       <ListCard {...listProps} />
     </Page>
   );

@@ -2,10 +2,12 @@ import { Box, Link, Stack, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import { Link as RouterLink } from 'react-router';
 
+import type { ReturnState } from '../form/useBackLink';
 import { Thumbnail } from './Thumbnail';
 
 interface RecordLinkProps {
   to: string;
+  state?: ReturnState;
   /** A second, muted line. */
   detail?: ReactNode;
   imageUrl?: string | null;
@@ -13,7 +15,13 @@ interface RecordLinkProps {
 }
 
 /** The main cell of a table row. A row click alone cannot be reached by keyboard. */
-export function RecordLink({ to, detail, imageUrl, children }: RecordLinkProps): ReactElement {
+export function RecordLink({
+  to,
+  state,
+  detail,
+  imageUrl,
+  children,
+}: RecordLinkProps): ReactElement {
   return (
     <Stack direction="row" spacing={1.5} sx={{ alignItems: 'center' }}>
       {imageUrl && <Thumbnail url={imageUrl} />}
@@ -21,6 +29,7 @@ export function RecordLink({ to, detail, imageUrl, children }: RecordLinkProps):
         <Link
           component={RouterLink}
           to={to}
+          state={state}
           color="textPrimary"
           underline="hover"
           onClick={(event) => event.stopPropagation()}

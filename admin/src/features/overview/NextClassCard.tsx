@@ -7,7 +7,7 @@ import { Link } from 'react-router';
 
 import { useRouteQuery } from '../../api/routeHooks';
 import { formatZonedInstant } from '../teaching/groups/describeGroup';
-import { getGroupPath } from '../teaching/groups/useGroups';
+import { getGroupPath, getGroupReturnState } from '../teaching/groups/useGroups';
 
 export function NextClassCard({ group }: { group: AdminGroup }): ReactElement {
   const { data, isError } = useRouteQuery(eventRoutes.list, {
@@ -29,7 +29,17 @@ export function NextClassCard({ group }: { group: AdminGroup }): ReactElement {
             ? describeNextEvent(data.items[0], group.timeZone)
             : isError && 'The next class did not load.'}
         </Typography>
-        <Button component={Link} to={`/notices/create?groupId=${group.id}`} size="small">
+        {data?.total === 0 && (
+          <Button component={Link} to={`/groups/${group.id}/copy`} size="small">
+            Copy for next term
+          </Button>
+        )}
+        <Button
+          component={Link}
+          to={`/notices/create?groupId=${group.id}`}
+          state={getGroupReturnState(group.id)}
+          size="small"
+        >
           Post a notice
         </Button>
         <Button component={Link} to={getGroupPath(group.id)} size="small">

@@ -56,8 +56,8 @@ export function NoSharesCard(): ReactElement {
       <Stack spacing={1} sx={{ alignItems: 'center' }}>
         <Companion size={88} />
         <Typography color="textSecondary" align="center" sx={{ maxWidth: 360 }}>
-          People can choose to share their weekly review, without their name or their words. A week
-          appears here once five have.
+          People can choose to share their weekly review, without their name or their words. You
+          could mention it in class.
         </Typography>
       </Stack>
     </SectionCard>

@@ -1,4 +1,4 @@
-import { Button, Stack } from '@mui/material';
+import { Button } from '@mui/material';
 import type { AdminGroup } from '@stillpond/contract/routes/admin/groups';
 import type { ReactElement } from 'react';
 import { useStore } from 'react-admin';
@@ -42,7 +42,7 @@ export function OverviewPage(): ReactElement {
       title={group.name}
       subtitle={describeGroup(group)}
       actions={
-        <Stack direction="row" spacing={1.5} sx={{ flexWrap: 'wrap' }}>
+        <>
           {groups.length > 1 && (
             <GroupSwitcher groups={groups} groupId={group.id} onChange={setChosenId} />
           )}
@@ -50,7 +50,7 @@ export function OverviewPage(): ReactElement {
           <Button component={Link} to="/groups/create" variant="contained">
             New group
           </Button>
-        </Stack>
+        </>
       }
     >
       <SharedReviews key={group.id} group={group} />

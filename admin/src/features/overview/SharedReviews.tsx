@@ -20,7 +20,11 @@ export function SharedReviews({ group }: { group: AdminGroup }): ReactElement {
           <CardColumns>
             <SectionCard
               title="Days practised each week"
-              description="Group average from shared reviews, counted five people at a time."
+              description={
+                summary
+                  ? 'Group average from shared reviews, counted five people at a time.'
+                  : 'Nothing to show yet. A week’s bar appears once five people have shared.'
+              }
             >
               <DaysChart
                 weeks={group.weeks}

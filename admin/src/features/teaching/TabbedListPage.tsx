@@ -1,9 +1,7 @@
-import { Button } from '@mui/material';
 import type { ReactElement } from 'react';
-import { Link } from 'react-router';
 
-import { ListCard, type ListCardProps } from '../../components/list/ListCard';
-import { Page } from '../../components/Page';
+import type { ListCardProps } from '../../components/list/ListCard';
+import { ListPage } from '../../components/list/ListPage';
 import { PageTabs } from '../../components/PageTabs';
 import { useResourceName } from '../../components/useResourceName';
 
@@ -15,28 +13,19 @@ interface TabbedListPageProps extends ListCardProps {
 }
 
 /** The list page of one of the resources under "Groups and codes". */
-export function TabbedListPage({
-  subtitle,
-  createLabel,
-  ...listProps
-}: TabbedListPageProps): ReactElement {
+export function TabbedListPage(props: TabbedListPageProps): ReactElement {
   const resource = useResourceName();
   return (
-    <Page
+    <ListPage
+      {...props}
       title="Groups and codes"
-      subtitle={subtitle}
-      actions={
-        <Button component={Link} to={`/${resource}/create`} variant="contained">
-          {createLabel}
-        </Button>
+      aboveList={
+        <PageTabs
+          label="Groups, codes and notices"
+          labelsByPath={TAB_LABELS}
+          currentPath={`/${resource}`}
+        />
       }
-    >
-      <PageTabs
-        label="Groups, codes and notices"
-        labelsByPath={TAB_LABELS}
-        currentPath={`/${resource}`}
-      />
-      <ListCard {...listProps} />
-    </Page>
+    />
   );
 }

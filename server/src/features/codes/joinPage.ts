@@ -24,6 +24,11 @@ export function registerJoinPage({ db, http }: Server): void {
     const { code } = joinQuerySchema.parse(request.query);
     const provider = await getProvider(db);
     const content = html`
+      <img
+        src="/public/pond.svg"
+        alt=""
+        style="width: 100%; aspect-ratio: 36 / 11; border-radius: 14px"
+      />
       <p class="muted">
         Your recordings, readings and a private journal, in one free app. You do not need an
         account.
@@ -67,5 +72,7 @@ function renderCode(code: string | null): Html {
 
 function renderFooter({ name, contactEmail }: Provider): Html {
   const contactLink = contactEmail && html` · <a href="mailto:${contactEmail}">Ask for help</a>`;
-  return html`<p class="muted">${name} · <a href="/privacy">Privacy notice</a>${contactLink}</p>`;
+  return html`<p class="muted">
+    ${name}<br /><a href="/privacy">Privacy notice</a>${contactLink}
+  </p>`;
 }

@@ -1,9 +1,9 @@
 import { daySchema, idSchema, instantSchema } from '@stillpond/contract/fields';
 import { PUBLISH_NOW } from '@stillpond/contract/routes/admin/publishing';
-import { lowerCase, upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { formatDay, formatInstant } from '../../../utils/format';
+import { getFieldLabel } from './fieldLabels';
 import { getValueAt } from './mergeEdits';
 
 export interface ConflictField<Item> {
@@ -14,23 +14,14 @@ export interface ConflictField<Item> {
 /** Overrides how the conflict dialog names and shows the fields of a record, keyed by path. */
 export type ConflictFields<Item> = Record<string, Partial<ConflictField<Item>>>;
 
-const SHARED_FIELDS: ConflictFields<object> = {
-  bodyMarkdown: { label: 'Text' },
-  url: { label: 'Web address' },
-  publishedAt: {
-    label: 'Publishing',
-    render: (record) => describePublishing(getValueAt(record, 'publishedAt')),
-  },
-};
-
 export function getConflictField<Item extends object>(
   fields: ConflictFields<Item>,
   path: string,
 ): ConflictField<Item> {
+  const describe = path === 'publishedAt' ? describePublishing : describeValue;
   return {
-    label: upperFirst(lowerCase(path.replace(/(Ids?|Key|Markdown)$/, ''))),
-    render: (record) => describeValue(getValueAt(record, path)),
-    ...SHARED_FIELDS[path],
+    label: getFieldLabel(path),
+    render: (record) => describe(getValueAt(record, path)),
     ...fields[path],
   };
 }

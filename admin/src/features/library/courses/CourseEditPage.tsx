@@ -10,18 +10,15 @@ import { PlanCard } from './plan/PlanCard';
 import { WeekSummary } from './plan/WeekSummary';
 
 /** With an entry for each week, two people can edit different weeks without a conflict. */
-const CONFLICT_FIELDS: ConflictFields<AdminCourse> = {
-  order: { label: 'Position' },
-  ...Object.fromEntries(
-    range(LIMITS.courseWeeks.max).map((index) => [
-      `plan.${index}`,
-      {
-        label: `Week ${index + 1}`,
-        render: ({ plan }: AdminCourse) => <WeekSummary week={plan[index]} />,
-      },
-    ]),
-  ),
-};
+const CONFLICT_FIELDS: ConflictFields<AdminCourse> = Object.fromEntries(
+  range(LIMITS.courseWeeks.max).map((index) => [
+    `plan.${index}`,
+    {
+      label: `Week ${index + 1}`,
+      render: ({ plan }: AdminCourse) => <WeekSummary week={plan[index]} />,
+    },
+  ]),
+);
 
 export function CourseEditPage(): ReactElement {
   return (

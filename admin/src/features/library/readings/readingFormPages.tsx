@@ -36,7 +36,7 @@ export function ReadingEditPage(): ReactElement {
       {...PAGE_PROPS}
       getTitle={({ title }) => title}
       conflictFields={{
-        courseIds: { label: 'Courses', render: ({ courseIds }) => getCourseNames(courseIds) },
+        courseIds: { render: ({ courseIds }) => getCourseNames(courseIds) },
       }}
       deleteMessage="This cannot be undone. To take it out of the app and keep the text, make it a draft instead."
     >

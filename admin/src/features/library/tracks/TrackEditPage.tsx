@@ -40,10 +40,9 @@ export function TrackEditPage(): ReactElement {
         </Button>
       }
       conflictFields={{
-        courseIds: { label: 'Courses', render: ({ courseIds }) => getCourseNames(courseIds) },
-        cover: { label: 'Picture', render: ({ cover }) => COVERS[cover].label },
+        courseIds: { render: ({ courseIds }) => getCourseNames(courseIds) },
+        cover: { render: ({ cover }) => COVERS[cover].label },
         audioKey: {
-          label: 'Recording',
           render: ({ audioKey }) => <AudioPlayer label="Listen" source={getMediaUrl(audioKey)} />,
         },
       }}
@@ -54,7 +53,7 @@ export function TrackEditPage(): ReactElement {
         <TextInput source="title" label="Title" />
         <FieldRow>
           <KindInputs />
-          <OptionalWeekInput helperText="Used in courses whose plan leaves this track out." />
+          <OptionalWeekInput helperText="Before this week, it is marked “Coming up”. A course’s plan overrules this." />
         </FieldRow>
         <CoursesInput />
         <CoverInput />

@@ -14,7 +14,6 @@ const PAGE_PROPS = { listLabel: 'Wisdom', schema: wisdomRoutes.create.body };
 
 const CONFLICT_FIELDS: ConflictFields<AdminWisdomItem> = {
   imageKey: {
-    label: 'Photo',
     render: ({ imageKey }) =>
       imageKey ? <Thumbnail url={getMediaUrl(imageKey)} size={160} /> : 'No photo',
   },

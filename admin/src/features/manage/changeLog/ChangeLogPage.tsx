@@ -4,8 +4,7 @@ import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 
-import { getConflictField } from '../../../components/form/conflict/conflictFields';
-import { FIELD_LABELS } from '../../../components/form/conflict/fieldLabels';
+import { getFieldLabel } from '../../../components/form/conflict/fieldLabels';
 import { ListPage } from '../../../components/list/ListPage';
 import { SearchFilter } from '../../../components/list/SearchFilter';
 import { formatInstant } from '../../../utils/format';
@@ -51,7 +50,7 @@ function ChangeDescription({ entry }: { entry: AuditEntry }): ReactElement {
     <Box sx={{ overflowWrap: 'anywhere' }}>
       {upperFirst(action)} the {noun} {label && `“${label}”`}
       <Typography variant="caption" component="div" color="textSecondary" sx={{ fontWeight: 400 }}>
-        {changedFields.map((field) => getConflictField(FIELD_LABELS, field).label).join(' · ')}
+        {changedFields.map(getFieldLabel).join(' · ')}
       </Typography>
     </Box>
   );

@@ -5,7 +5,6 @@ import { TextInput, useNotify } from 'react-admin';
 
 import { useRouteQuery } from '../../../api/routeHooks';
 import { sendRequest } from '../../../api/sendRequest';
-import { FIELD_LABELS } from '../../../components/form/conflict/fieldLabels';
 import { EditForm } from '../../../components/form/EditForm';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { UrlInput } from '../../../components/form/UrlInput';
@@ -26,7 +25,6 @@ export function SettingsPage(): ReactElement {
           <EditForm
             record={settings}
             schema={providerSchema}
-            conflictFields={FIELD_LABELS}
             fetchRecord={() => sendRequest(settingsRoutes.get, {})}
             updateRecord={(body) => sendRequest(settingsRoutes.update, { body })}
             onSaved={notify}

@@ -1,7 +1,6 @@
 import { type StaffRecord, staffRoutes } from '@stillpond/contract/routes/admin/staff';
 import type { ReactElement } from 'react';
 
-import { FIELD_LABELS } from '../../../components/form/conflict/fieldLabels';
 import { EditPage } from '../../../components/form/EditPage';
 import { SectionCard } from '../../../components/SectionCard';
 import { StaffFields } from './StaffFields';
@@ -12,7 +11,6 @@ export function StaffEditPage(): ReactElement {
       listLabel="Staff"
       schema={staffRoutes.create.body}
       getTitle={({ name }) => name}
-      conflictFields={FIELD_LABELS}
     >
       <SectionCard>
         <StaffFields />

@@ -10,6 +10,7 @@ import { RecordLink } from '../../../components/list/RecordLink';
 import { QueryResult } from '../../../components/QueryResult';
 import { SectionCard } from '../../../components/SectionCard';
 import { RADIUS } from '../../../theme/radius';
+import { getGroupReturnState } from '../groups/useGroups';
 import { CopyLinkButton } from '../invitation/CopyLinkButton';
 import { RecordRow, RecordRows } from '../RecordRows';
 import { CodeStatusBadge } from './CodeStatusBadge';
@@ -31,7 +32,11 @@ export function GroupCodesCard({ group }: { group: AdminGroup }): ReactElement {
           const otherCodes = items.filter((item) => item !== code);
           return (
             <>
-              {code ? <CurrentCode code={code} /> : <MissingCode group={group} />}
+              {code ? (
+                <CurrentCode code={code} groupId={group.id} />
+              ) : (
+                <MissingCode group={group} />
+              )}
               {otherCodes.length > 0 && <OtherCodes codes={otherCodes} />}
             </>
           );
@@ -41,7 +46,7 @@ export function GroupCodesCard({ group }: { group: AdminGroup }): ReactElement {
   );
 }
 
-function CurrentCode({ code }: { code: AdminCode }): ReactElement {
+function CurrentCode({ code, groupId }: { code: AdminCode; groupId: string }): ReactElement {
   return (
     <>
       <Stack
@@ -62,7 +67,12 @@ function CurrentCode({ code }: { code: AdminCode }): ReactElement {
       </Stack>
       <Stack direction="row" sx={{ flexWrap: 'wrap', justifyContent: 'space-between' }}>
         <CopyLinkButton url={code.joinUrl} size="small" />
-        <Button component={Link} to={`/codes/${code.id}`} size="small">
+        <Button
+          component={Link}
+          to={`/codes/${code.id}`}
+          state={getGroupReturnState(groupId)}
+          size="small"
+        >
           Limit places or dates
         </Button>
         <ReplaceCodeButton code={code} size="small" />

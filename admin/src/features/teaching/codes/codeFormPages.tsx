@@ -1,10 +1,8 @@
-import { Stack } from '@mui/material';
 import { type AdminCode, codeRoutes } from '@stillpond/contract/routes/admin/codes';
 import type { ReactElement } from 'react';
 import { useRecordContext } from 'react-admin';
 import { useNavigate } from 'react-router';
 
-import { FIELD_LABELS } from '../../../components/form/conflict/fieldLabels';
 import { CreatePage } from '../../../components/form/CreatePage';
 import { DeleteButton } from '../../../components/form/DeleteButton';
 import { EditPage } from '../../../components/form/EditPage';
@@ -38,8 +36,7 @@ export function CodeEditPage(): ReactElement {
       getTitle={({ code }) => `Code ${code}`}
       actions={<CodeActions />}
       conflictFields={{
-        ...FIELD_LABELS,
-        courseIds: { label: 'Courses', render: ({ courseIds }) => getCourseNames(courseIds) },
+        courseIds: { render: ({ courseIds }) => getCourseNames(courseIds) },
       }}
     >
       <CodeFields />
@@ -52,7 +49,7 @@ function CodeActions(): ReactElement | null {
   const code = useRecordContext<AdminCode>();
   if (!code) return null;
   return (
-    <Stack direction="row" spacing={1.5} sx={{ flexWrap: 'wrap' }}>
+    <>
       <DeleteButton
         id={code.id}
         name={code.code}
@@ -69,6 +66,6 @@ function CodeActions(): ReactElement | null {
           <InvitationButton codeId={code.id} variant="outlined" />
         </>
       )}
-    </Stack>
+    </>
   );
 }

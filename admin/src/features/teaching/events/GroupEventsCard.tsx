@@ -16,7 +16,9 @@ import { PublishBadge } from '../../../components/PublishBadge';
 import { QueryResult } from '../../../components/QueryResult';
 import { SectionCard } from '../../../components/SectionCard';
 import { formatClassDay, formatZonedInstant, getTimeZoneCity } from '../groups/describeGroup';
+import { getGroupReturnState } from '../groups/useGroups';
 import { RecordRow, RecordRows } from '../RecordRows';
+import { CancelEventButton } from './CancelEventButton';
 
 export function GroupEventsCard({ group }: { group: AdminGroup }): ReactElement {
   const query = useRouteQuery(eventRoutes.list, {
@@ -32,6 +34,7 @@ export function GroupEventsCard({ group }: { group: AdminGroup }): ReactElement 
         <Button
           component={Link}
           to={`/events/create?groupId=${group.id}`}
+          state={getGroupReturnState(group.id)}
           size="small"
           aria-label="Add an event"
         >
@@ -64,11 +67,17 @@ function Schedule({ group, events }: { group: AdminGroup; events: AdminEvent[] }
           <RecordRow key={event.id}>
             <RecordLink
               to={`/events/${event.id}`}
+              state={getGroupReturnState(group.id)}
               detail={formatZonedInstant(event.startsAt, group.timeZone)}
             >
               {event.title}
             </RecordLink>
-            {event === nextEvent && <Badge>Next</Badge>}
+            {event === nextEvent && (
+              <>
+                <CancelEventButton event={event} size="small" sx={{ ml: 'auto' }} />
+                <Badge>Next</Badge>
+              </>
+            )}
             <RecordContextProvider value={event}>
               {event.status !== 'published' && <PublishBadge />}
             </RecordContextProvider>

@@ -5,27 +5,26 @@ import type { ReactElement } from 'react';
 import { TextInput, useRecordContext } from 'react-admin';
 import { Link as RouterLink } from 'react-router';
 
-import { FIELD_LABELS } from '../../../components/form/conflict/fieldLabels';
 import { CreatePage } from '../../../components/form/CreatePage';
 import { EditPage } from '../../../components/form/EditPage';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { ParagraphInput } from '../../../components/form/ParagraphInput';
 import { PublishingCard } from '../../../components/form/PublishingCard';
 import { SectionCard } from '../../../components/SectionCard';
-import { GroupInput, usePresetGroup } from '../groups/groupInputs';
+import { GroupInput, usePresetGroupId } from '../groups/groupInputs';
+import { CancelEventButton } from './CancelEventButton';
 import { EventTimeInputs } from './EventTimeInputs';
 import { PlaceInputs } from './PlaceInputs';
 
 const PAGE_PROPS = { listLabel: 'Events', schema: eventRoutes.create.body };
 
 export function EventCreatePage(): ReactElement {
-  const { groupId, getSavedPath } = usePresetGroup();
+  const groupId = usePresetGroupId();
   return (
     <CreatePage
       {...PAGE_PROPS}
       title="New event"
       defaultValues={{ groupId, description: '', publishedAt: PUBLISH_NOW }}
-      getSavedPath={getSavedPath}
     >
       <EventFields />
     </CreatePage>
@@ -37,13 +36,18 @@ export function EventEditPage(): ReactElement {
     <EditPage<AdminEvent>
       {...PAGE_PROPS}
       getTitle={({ title }) => title}
-      conflictFields={FIELD_LABELS}
+      actions={<EventActions />}
       deleteMessage="It will leave the app, but not the calendars that people have added it to. A notice is a good way to tell them."
     >
       <ClassNote />
       <EventFields />
     </EditPage>
   );
+}
+
+function EventActions(): ReactElement | undefined {
+  const event = useRecordContext<AdminEvent>();
+  return event && <CancelEventButton event={event} variant="outlined" />;
 }
 
 function ClassNote(): ReactElement | null {

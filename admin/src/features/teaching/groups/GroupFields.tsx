@@ -22,14 +22,12 @@ export function GroupFields(): ReactElement {
         <CourseInput />
       </FieldRow>
       <FieldRow>
-        <FieldRow>
-          <DateInput source="startDate" label="First class" />
-          <TextInput source="classTime" label="Start time" type="time" />
-        </FieldRow>
-        <FieldRow>
-          <ClassLengthInput />
-          <TimeZoneInput />
-        </FieldRow>
+        <DateInput source="startDate" label="First class" />
+        <TextInput source="classTime" label="Start time" type="time" />
+      </FieldRow>
+      <FieldRow>
+        <ClassLengthInput />
+        <TimeZoneInput />
       </FieldRow>
       <PlaceInputs />
       <BreaksInput />

@@ -11,7 +11,7 @@ import { GroupEventsCard } from '../events/GroupEventsCard';
 import { InvitationButton } from '../invitation/InvitationButton';
 import { GroupNoticesCard } from '../notices/GroupNoticesCard';
 import { describeGroup } from './describeGroup';
-import { useRouteGroup } from './useGroups';
+import { getGroupReturnState, useRouteGroup } from './useGroups';
 
 export function GroupPage(): ReactElement {
   const query = useRouteGroup();
@@ -39,14 +39,19 @@ export function GroupPage(): ReactElement {
 
 function GroupActions({ group: { id, codeId } }: { group: AdminGroup }): ReactElement {
   return (
-    <Stack direction="row" spacing={1.5} sx={{ flexWrap: 'wrap' }}>
+    <>
       <Button component={Link} to={`/groups/${id}/copy`} variant="outlined">
         Copy for next term
       </Button>
-      <Button component={Link} to={`/groups/${id}`} variant="outlined">
+      <Button
+        component={Link}
+        to={`/groups/${id}`}
+        state={getGroupReturnState(id)}
+        variant="outlined"
+      >
         Edit group
       </Button>
       {codeId && <InvitationButton codeId={codeId} variant="contained" />}
-    </Stack>
+    </>
   );
 }

@@ -15,7 +15,6 @@ import {
 import { type ReactElement, useState } from 'react';
 
 import { sendRequest } from '../../../api/sendRequest';
-import { FIELD_LABELS } from '../../../components/form/conflict/fieldLabels';
 import { EditPage } from '../../../components/form/EditPage';
 import { PageForm } from '../../../components/form/PageForm';
 import { useFinishEditing } from '../../../components/form/useFinishEditing';
@@ -81,7 +80,6 @@ export function GroupEditPage(): ReactElement {
       schema={groupRoutes.create.body}
       getTitle={({ name }) => name}
       getSavedPath={getGroupPath}
-      conflictFields={FIELD_LABELS}
       deleteMessage="Its classes, codes, notices, threads and shared figures will go with it. This cannot be undone."
     >
       <GroupFields />

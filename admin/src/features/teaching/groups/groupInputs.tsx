@@ -6,7 +6,7 @@ import { useSearchParams } from 'react-router';
 import type { Choice } from '../../../components/choices';
 import { SelectFilter } from '../../../components/list/SelectFilter';
 import { getGroupLabel } from './describeGroup';
-import { getGroupPath, useGroups } from './useGroups';
+import { useGroups } from './useGroups';
 
 interface GroupInputProps {
   label: string;
@@ -63,9 +63,8 @@ export function GroupFilter(): ReactElement {
   return <SelectFilter source="groupId" label="Group" emptyLabel="Any group" choices={choices} />;
 }
 
-/** For a create page that was opened with `?groupId=`: that group, and the way back to it. */
-export function usePresetGroup(): { groupId: string | null; getSavedPath?: () => string } {
+/** The group that a create page was opened for, with `?groupId=`. */
+export function usePresetGroupId(): string | null {
   const [searchParams] = useSearchParams();
-  const groupId = searchParams.get('groupId');
-  return groupId ? { groupId, getSavedPath: () => getGroupPath(groupId) } : { groupId: null };
+  return searchParams.get('groupId');
 }

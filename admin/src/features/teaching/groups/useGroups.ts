@@ -4,6 +4,7 @@ import { useParams } from 'react-router';
 
 import { useRouteQuery } from '../../../api/routeHooks';
 import { useAllRecords } from '../../../api/useAllRecords';
+import type { ReturnState } from '../../../components/form/useBackLink';
 
 /** Every group, the earliest first. */
 export function useGroups(): UseQueryResult<AdminGroup[]> {
@@ -18,4 +19,8 @@ export function useRouteGroup(): UseQueryResult<AdminGroup> {
 
 export function getGroupPath(groupId: string): string {
   return `/groups/${groupId}/show`;
+}
+
+export function getGroupReturnState(groupId: string): ReturnState {
+  return { backLink: { to: getGroupPath(groupId), label: 'The group' } };
 }

@@ -8,6 +8,7 @@ import { RecordLink } from '../../../components/list/RecordLink';
 import { QueryResult } from '../../../components/QueryResult';
 import { SectionCard } from '../../../components/SectionCard';
 import { formatDay } from '../../../utils/format';
+import { getGroupReturnState } from '../groups/useGroups';
 import { RecordRow, RecordRows } from '../RecordRows';
 import { NoticeBadge } from './NoticeBadge';
 
@@ -18,7 +19,12 @@ export function GroupNoticesCard({ groupId }: { groupId: string }): ReactElement
       title="Notices"
       description="Shown on the Home screen of everyone in the group."
       actions={
-        <Button component={Link} to={`/notices/create?groupId=${groupId}`} size="small">
+        <Button
+          component={Link}
+          to={`/notices/create?groupId=${groupId}`}
+          state={getGroupReturnState(groupId)}
+          size="small"
+        >
           Post a notice
         </Button>
       }
@@ -42,6 +48,7 @@ function NoticeRows({ notices }: { notices: AdminNotice[] }): ReactElement {
         <RecordRow key={notice.id}>
           <RecordLink
             to={`/notices/${notice.id}`}
+            state={getGroupReturnState(notice.groupId)}
             detail={`Until ${formatDay(notice.showUntil)}${notice.handoutKey ? ' · With a handout' : ''}`}
           >
             {notice.title}

@@ -11,12 +11,12 @@ import { ParagraphInput } from '../../../components/form/ParagraphInput';
 import { PublishingCard } from '../../../components/form/PublishingCard';
 import { SectionCard } from '../../../components/SectionCard';
 import { HandoutInput } from '../../uploads/HandoutInput';
-import { GroupInput, usePresetGroup } from '../groups/groupInputs';
+import { GroupInput, usePresetGroupId } from '../groups/groupInputs';
 
 const PAGE_PROPS = { listLabel: 'Notices', schema: noticeRoutes.create.body };
 
 export function NoticeCreatePage(): ReactElement {
-  const { groupId, getSavedPath } = usePresetGroup();
+  const groupId = usePresetGroupId();
   const [showUntil] = useState(() => addDays(getLocalDay(new Date()), DAYS_PER_WEEK));
   return (
     <CreatePage
@@ -24,7 +24,6 @@ export function NoticeCreatePage(): ReactElement {
       title="New notice"
       subtitle="People see it when they next open the app. Their phones will not alert them."
       defaultValues={{ groupId, showUntil, text: '', handoutKey: null, publishedAt: PUBLISH_NOW }}
-      getSavedPath={getSavedPath}
     >
       <NoticeFields />
     </CreatePage>

@@ -12,7 +12,8 @@ import { PublishBadge } from '../../../../components/PublishBadge';
 
 /** Links to the blog posts of one week of the course that is being edited. */
 export function WeekPosts({ week }: { week: number }): ReactElement {
-  const { id: courseId } = useParams();
+  const { id: courseId = '' } = useParams();
+  const backLink = { to: `/courses/${courseId}?week=${week}`, label: `Week ${week}` };
   const { data: posts, error } = useRouteQuery(blogRoutes.list, { query: { courseId, week } });
   return (
     <Stack spacing={1} sx={{ alignItems: 'start', minHeight: 24 }}>
@@ -22,14 +23,16 @@ export function WeekPosts({ week }: { week: number }): ReactElement {
           <RecordContextProvider value={post}>
             <PublishBadge />
           </RecordContextProvider>
-          <RecordLink to={`/blog/${post.id}`}>{post.title}</RecordLink>
+          <RecordLink to={`/blog/${post.id}`} state={{ backLink }}>
+            {post.title}
+          </RecordLink>
         </Stack>
       ))}
       {posts?.total === 0 && (
         <Button
           component={Link}
           to="/blog/create"
-          state={{ record: { courseId, week } }}
+          state={{ backLink, record: { courseId, week } }}
           size="small"
           startIcon={<EditRounded />}
         >
