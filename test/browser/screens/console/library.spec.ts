@@ -1,0 +1,67 @@
+import { enterScript, getTextbox, stopAfterBeep, uploadFixtures } from '../../library/actions';
+import { pressButton } from '../../rig/controls';
+import { test } from '../../rig/fixtures';
+import { checkScreen } from '../../rig/screens';
+import { checkDialog, checkPage, checkRoute } from './checks';
+import { LONG_TITLE } from './sampleData';
+
+const LISTS = [
+  { resource: 'courses', listText: 'Every week planned', formText: 'Daily practice' },
+  { resource: 'tracks', listText: 'Synthetic voice', formText: 'About the track' },
+  { resource: 'readings', listText: 'New reading', formText: 'How it looks on a phone' },
+  { resource: 'blog', listText: 'New post', formText: 'Practice checklist' },
+  { resource: 'wisdom', listText: 'Any day', formText: 'How it looks on a phone' },
+  { resource: 'resources', listText: 'New resource', formText: 'Web address' },
+];
+
+test('the starter library', async ({ consolePage: page }) => {
+  for (const { resource, listText, formText } of LISTS) {
+    await checkRoute(page, resource, `/${resource}`, listText);
+    await page.getByRole('table').getByRole('link').first().click();
+    await checkPage(page, `${resource}-edit`, formText);
+  }
+});
+
+test('the dialogs of a form', async ({ emptyBackend: server, openConsole }) => {
+  const { id } = await server.factory.createReading({ title: LONG_TITLE, topic: LONG_TITLE });
+  const page = await openConsole({ server });
+
+  await checkRoute(page, 'readings-long', '/readings', LONG_TITLE);
+  await page.goto(`/admin/#/readings/${id}`);
+  await checkDialog(page, 'delete', 'Delete', 'This cannot be undone');
+
+  await getTextbox(page, 'Text').fill('My version of the text.');
+  await page.getByRole('link', { name: 'Back to Readings' }).click();
+  await checkScreen(page, 'console-unsaved', 'Leave without saving?');
+  await pressButton(page, 'Keep editing');
+
+  const theirChanges = { bodyMarkdown: 'Their version.', version: 99 };
+  await server.db.updateTable('readings').set(theirChanges).execute();
+  await pressButton(page, 'Save');
+  await checkScreen(page, 'console-edit-conflict', 'Someone else changed this too');
+});
+
+test('uploads and the recorder', async ({ emptyBackend: server, openConsole }) => {
+  const { id } = await server.factory.createTrack({ script: 'Let yourself arrive.' });
+  const page = await openConsole({ server });
+
+  await checkRoute(page, 'photos-upload', '/wisdom/upload', 'Drop photos here');
+  await page.goto(`/admin/#/tracks/${id}`);
+  await getTextbox(page, 'Script').waitFor();
+  await uploadFixtures(page, ['tagged.mp3']);
+  await checkScreen(page, 'console-transcript-check', 'Does the transcript still hold?');
+  await pressButton(page, 'Yes, keep it');
+  await pressButton(page, 'Save');
+
+  await page.getByRole('link', { name: 'Record a new track' }).click();
+  await checkPage(page, 'recorder-script', 'What you will say');
+  await enterScript(page, '[bell]\nLet yourself arrive, just as you are.\n[pause 20]');
+  await checkPage(page, 'recorder', 'Record this line');
+  await pressButton(page, 'Record this line');
+  await stopAfterBeep(page);
+  await checkPage(page, 'recorder-finished', 'Save the track');
+
+  await page.goto('/admin/#/tracks/create');
+  await uploadFixtures(page, ['video.mp4', 'tagged.mp3']);
+  await checkPage(page, 'tracks-upload', '3 sec long');
+});
