@@ -3,18 +3,11 @@ import { useCallback, useEffect, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useStore } from 'zustand';
-import { shallow } from 'zustand/shallow';
 
 import { runInBackground } from '../../services/crashService';
-import {
-  type Draft,
-  draftStore,
-  removeDraft,
-  renewDraftId,
-  saveDraft,
-} from '../../stores/community/draftStore';
-import { hasErrorCode } from '../../utils/apiError';
+import { type Draft, draftStore, removeDraft, sendDraft } from '../../stores/community/draftStore';
 import { type FormSubmission, useFormSubmit } from '../useFormSubmit';
+import { useDraftStorage } from './useDraftStorage';
 
 type SentRecord = { id: string } & Record<string, unknown>;
 
@@ -22,7 +15,7 @@ interface DraftFormOptions<Values extends FieldValues> {
   /** Identifies the form among the stored drafts. */
   draftKey: string;
   schema: z.ZodType<Values, Values>;
-  pristineValues: NoInfer<Values & DefaultValues<Values>>;
+  pristineValues: NoInfer<Values>;
   /** What the server is known to hold, in which a draft whose response was lost can be found. */
   sentRecords?: readonly SentRecord[];
   send: (values: Values & { id: string | undefined }) => Promise<void>;
@@ -51,44 +44,18 @@ export function useDraftForm<Values extends FieldValues>(
 ): DraftForm<Values> {
   const { draftKey, schema, sentRecords = [], send } = options;
   const [pristineValues] = useState(options.pristineValues);
-  const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const draft = useStore(draftStore, ({ values }) => values[draftKey]);
   const form = useForm<Values>({
     resolver: zodResolver(schema),
-    defaultValues: { ...pristineValues, ...draft?.values },
+    defaultValues: { ...pristineValues, ...draft?.values } as DefaultValues<Values>,
   });
-  const { reset, subscribe } = form;
-
-  const discardDraft = useCallback(() => {
-    reset(pristineValues);
-    runInBackground(removeDraft(draftKey), 'removeDraft');
-  }, [reset, pristineValues, draftKey]);
-
-  const submission = useFormSubmit(form, async (values) => {
-    try {
-      await send({ ...values, id: draftStore.getValue(draftKey)?.id });
-      discardDraft();
-    } catch (error) {
-      if (hasErrorCode(error, 'already_exists')) {
-        runInBackground(renewDraftId(draftKey), 'renewDraftId');
-      }
-      throw error;
-    }
-  });
-
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ values }) {
-          const isPristine = shallow<Values>(values, pristineValues);
-          (isPristine ? removeDraft(draftKey) : saveDraft(draftKey, values)).then(
-            () => setHasWriteFailed(false),
-            () => setHasWriteFailed(true),
-          );
-        },
-      }),
-    [subscribe, pristineValues, draftKey],
+  const { hasWriteFailed } = useDraftStorage<Values>(form, draftKey, pristineValues);
+  const submission = useFormSubmit(form, (values) =>
+    sendDraft(draftKey, (id) => send({ ...values, id })),
+  );
+  const discardDraft = useCallback(
+    () => runInBackground(removeDraft(draftKey), 'removeDraft'),
+    [draftKey],
   );
 
   const sentRecord = submission.isSubmitting

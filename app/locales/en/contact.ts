@@ -5,7 +5,7 @@ export const contact = {
     messages: 'Your messages',
     unread: 'Your messages ({{unreadCount, number}} new)',
   },
-  introduction: 'Only facilitators read what you write here.',
+  introduction: 'Only facilitators read this.',
   replyTime: 'We usually reply within {{replyTime}}.',
   notForEmergencies: 'This is not for emergencies.',
   categoryLabel: 'What is it about?',

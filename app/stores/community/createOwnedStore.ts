@@ -5,7 +5,7 @@ import { runInBackground } from '../../services/crashService';
 import { openCollection } from '../../services/storage/appStorage';
 import type { Unsubscribe } from '../../types/subscription';
 import { createTaskQueue } from '../../utils/taskQueue';
-import { type SessionState, useSessionStore } from '../sessionStore';
+import { useSessionStore } from '../sessionStore';
 
 interface OwnedState<Value> {
   values: Partial<Record<string, Value>>;
@@ -20,7 +20,7 @@ export interface OwnedStore<Value> extends Omit<StoreApi<OwnedState<Value>>, 'se
   watchOwner: () => Unsubscribe;
 }
 
-function getOwnerId({ member }: SessionState = useSessionStore.getState()): string | null {
+function getOwnerId({ member } = useSessionStore.getState()): string | null {
   return member?.id ?? null;
 }
 

@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 
+import { runInBackground } from '../../services/crashService';
+import { hasErrorCode } from '../../utils/apiError';
 import { createId } from '../../utils/ids';
 import { createOwnedStore } from './createOwnedStore';
 
@@ -22,8 +25,27 @@ export function removeDraft(key: string): Promise<void> {
   return draftStore.saveValue(key, undefined);
 }
 
+/** Calls `send` with the draft's id, then removes the draft unless it has changed meanwhile. */
+export async function sendDraft(
+  key: string,
+  send: (id: string | undefined) => Promise<void>,
+): Promise<void> {
+  const sentDraft = draftStore.getValue(key);
+  try {
+    await send(sentDraft?.id);
+  } catch (error) {
+    if (hasErrorCode(error, 'already_exists')) {
+      runInBackground(renewDraftId(key), 'renewDraftId');
+    }
+    throw error;
+  }
+  if (shallow(draftStore.getValue(key)?.values, sentDraft?.values)) {
+    runInBackground(removeDraft(key), 'removeDraft');
+  }
+}
+
 /** Makes the draft a new post, once the server can no longer update the one that has its id. */
-export function renewDraftId(key: string): Promise<void> {
+function renewDraftId(key: string): Promise<void> {
   const draft = draftStore.getValue(key);
   return draftStore.saveValue(key, draft && { ...draft, id: createId() });
 }

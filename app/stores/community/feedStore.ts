@@ -14,9 +14,12 @@ export type FeedFilter = (typeof FEED_FILTERS)[number];
 const STORED_THREAD_COUNT = 20;
 
 /** A feed for each filter that has been opened. */
-export const feedStore = createOwnedStore('feeds', createListSchema(threadSchema), ({ items }) => ({
-  items: items.slice(0, STORED_THREAD_COUNT),
-}));
+export const feedStore = createOwnedStore('feeds', createListSchema(threadSchema), trimFeed);
+
+/** The next refresh restores the cursor. */
+function trimFeed({ items }: Page<Thread>): Page<Thread> {
+  return { items: items.slice(0, STORED_THREAD_COUNT) };
+}
 
 function fetchPage(filter: FeedFilter, cursor?: string): Promise<Page<Thread>> {
   return guardRequest(fetchFeedPage({ audience: filter === 'all' ? undefined : filter, cursor }));
@@ -58,6 +61,16 @@ export async function loadOlderThreads(filter: FeedFilter): Promise<void> {
   const feed = feedStore.getValue(filter);
   if (feed?.nextCursor === cursor) {
     saveFeed(filter, appendPage(feed, page));
+  }
+}
+
+/** Forgets the older pages, so that the next visit refreshes only the first. */
+export function trimFeeds(): void {
+  for (const filter of FEED_FILTERS) {
+    const feed = feedStore.getValue(filter);
+    if (feed) {
+      saveFeed(filter, trimFeed(feed));
+    }
   }
 }
 

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { CODES } from '../../fakeServer/fixtures';
 import { listTexts, pressControl } from '../rig/controls';
+import { actAndSettle } from '../rig/renderApp';
 import { renderMemberApp, typeText } from './helpers';
 
 async function writeThread() {
@@ -91,6 +92,20 @@ test('the form is empty again after a thread is posted', async () => {
   await pressControl('button', 'Refresh');
 
   await pressControl('button', 'New thread');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
+test('a form that is reopened during a slow request empties when that request succeeds', async () => {
+  const app = await renderMemberApp();
+  await app.navigate('Community');
+  await writeThread();
+  const releaseResponse = app.server.delay(threadRoutes.create);
+  await pressControl('button', 'Post');
+  await pressControl('button', 'Back');
+  await pressControl('button', 'New thread');
+
+  await actAndSettle(releaseResponse);
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
 });

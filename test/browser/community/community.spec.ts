@@ -46,6 +46,32 @@ test('a held reply is restored, answered and its author suspended, all live on t
   await expect(getVisibleText(phone, 'Your access is paused')).toBeVisible();
 });
 
+test('a post can be reported by keyboard alone, and the focus then returns to it', async ({
+  backend,
+  openMemberPhone,
+}) => {
+  const { title } = await backend.factory.createThread({ title: makeUnique('By keyboard') });
+  const phone = await openMemberPhone();
+  const optionsButton = phone.getByRole('button', { name: /^Options for the post/ });
+
+  for (const control of [
+    phone.getByRole('button', { name: title }),
+    optionsButton,
+    phone.getByRole('button', { name: /^Report/ }),
+    phone.getByRole('radio', { name: 'Spam or selling' }),
+    phone.getByRole('button', { name: 'Send report' }),
+  ]) {
+    await expect(async () => {
+      await phone.keyboard.press('Tab');
+      expect(await control.evaluate((element) => element === document.activeElement)).toBe(true);
+    }).toPass({ intervals: [0] });
+    await phone.keyboard.press('Enter');
+  }
+
+  await expect(getVisibleText(phone, /^Thank you/)).toBeVisible();
+  await expect(optionsButton).toBeFocused();
+});
+
 test('markup and script in any field show as text in the app and the console', async ({
   backend,
   openMemberPhone,

@@ -14,7 +14,10 @@ import { signInAsMember, signInAsStaff } from '../rig/callers';
 import type { TestClient } from '../rig/client';
 import type { TestServer } from '../rig/testServer';
 
-type PostReference = { id: string; threadId?: string | null };
+interface PostReference {
+  id: string;
+  threadId?: string | null;
+}
 
 export function postThread(author: TestClient, fields = {}) {
   const body = { title: 'Sleepy in the body scan', body: 'Does anyone else drift off?', ...fields };

@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   details: { flex: 1 },
   author: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   options: { marginRight: -spacing.sm, marginVertical: -spacing.xs },
 });

@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { usePostActions } from '../../../hooks/community/usePostActions';
 import type { CloseSheet } from '../../../hooks/community/usePostSheet';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { ThreadStore } from '../../../stores/community/threadStore';
 import { useSessionStore } from '../../../stores/sessionStore';
 import { getAuthorName } from '../../../utils/posts';
@@ -32,6 +33,7 @@ export function PostSheet({ post, store, onClose }: PostSheetProps): ReactElemen
     edit: t('edit.title'),
     report: t('report.title'),
   };
+  useAnnouncement(view === 'options' ? undefined : titles[view]);
 
   return (
     <BottomSheet title={titles[view]} visible onClose={() => onClose()}>

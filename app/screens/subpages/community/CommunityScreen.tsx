@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -14,6 +14,7 @@ import {
   type FeedFilter,
   feedStore,
   refreshFeed,
+  trimFeeds,
 } from '../../../stores/community/feedStore';
 import type { RootScreenProps } from '../../../types/navigation/root';
 
@@ -25,6 +26,7 @@ export function CommunityScreen({ navigation }: RootScreenProps<'Community'>): R
   const feed = useStore(feedStore, ({ values }) => values[filter]);
   const fetchFeed = useCallback(() => refreshFeed(filter), [filter]);
   const remoteData = useRemoteData(fetchFeed, feed !== undefined);
+  useEffect(() => () => trimFeeds(), []);
 
   return (
     <Subpage

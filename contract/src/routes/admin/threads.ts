@@ -20,6 +20,8 @@ export const moderatedPostSchema = postSchema.extend({
   /** Equals `id` for a thread. */
   threadId: idSchema,
   threadTitle: z.string(),
+  /** For a reply, the start of its thread's text. */
+  threadExcerpt: z.string().nullable(),
   /** Null for a thread that is for everyone. */
   groupName: z.string().nullable(),
   pinned: z.boolean(),

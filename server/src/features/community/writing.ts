@@ -123,5 +123,9 @@ async function applyWordList(context: PostContext, post: PostRow): Promise<void>
 }
 
 function createAlreadyPostedError(): ApiError {
-  return new ApiError('already_exists', 'This was posted earlier, and can no longer be changed.');
+  const advice = 'Sending it again will post it as new.';
+  return new ApiError(
+    'already_exists',
+    `Your earlier try did arrive, and cannot be updated. ${advice}`,
+  );
 }

@@ -67,7 +67,11 @@ async function repeatMessage(
     .executeTakeFirst();
   if (row?.category === category && row.body === body) return toContactMessage(row);
   if (row?.status !== 'open') {
-    throw new ApiError('already_exists', 'This was sent earlier, and can no longer be changed.');
+    const advice = 'Sending this again will make it a new message.';
+    throw new ApiError(
+      'already_exists',
+      `Your earlier try did arrive, and has been read. ${advice}`,
+    );
   }
   await db
     .updateTable('contactMessages')

@@ -1,8 +1,8 @@
-import { Divider, Link, Stack, Typography } from '@mui/material';
+import { Box, Button, Divider, Stack, Typography } from '@mui/material';
 import type { ModeratedPost } from '@stillpond/contract/routes/admin/threads';
 import type { ReactElement } from 'react';
 import { useListContext } from 'react-admin';
-import { Link as RouterLink } from 'react-router';
+import { Link } from 'react-router';
 
 import { ListCard } from '../../../components/list/ListCard';
 import { describeAudience, getPostNoun, getPostPath } from '../posts/describePost';
@@ -31,20 +31,31 @@ function QueueItems(): ReactElement {
     <Stack spacing={2.5} divider={<Divider />} sx={{ p: 0.5 }}>
       {posts.map((post) => (
         <Stack key={post.id} spacing={1.25}>
-          <div>
-            <Typography variant="caption" color="textSecondary">
-              {describeAudience(post)} · {getPostNoun(post) === 'thread' ? 'Thread' : 'Reply in'}
-            </Typography>
-            <Typography variant="h2" sx={{ overflowWrap: 'anywhere' }}>
-              {post.threadTitle}
-            </Typography>
-            <Link component={RouterLink} to={getPostPath(post)} sx={{ fontWeight: 700 }}>
-              Read it in its thread
-            </Link>
-          </div>
+          <ThreadContext post={post} />
           <PostView post={post} />
         </Stack>
       ))}
+    </Stack>
+  );
+}
+
+function ThreadContext({ post }: { post: ModeratedPost }): ReactElement {
+  return (
+    <Stack direction="row" spacing={1.5} sx={{ flexWrap: 'wrap', alignItems: 'start' }}>
+      <Box sx={{ flex: '1 1 280px', minWidth: 0, overflowWrap: 'anywhere' }}>
+        <Typography variant="caption" color="textSecondary">
+          {describeAudience(post)} · {getPostNoun(post) === 'thread' ? 'Thread' : 'Reply in'}
+        </Typography>
+        <Typography variant="h2">{post.threadTitle}</Typography>
+        {post.threadExcerpt && (
+          <Typography variant="body2" color="textSecondary" sx={{ maxWidth: '75ch' }}>
+            {post.threadExcerpt}
+          </Typography>
+        )}
+      </Box>
+      <Button component={Link} to={getPostPath(post)} size="small">
+        Read the whole thread
+      </Button>
     </Stack>
   );
 }

@@ -18,6 +18,7 @@ import {
 
 interface ModeratedRow extends PostDetails {
   threadTitle: string;
+  threadExcerpt: string | null;
   groupName: string | null;
   authorSuspended: boolean;
   reports: { reason: string; note: string; postText: string }[];
@@ -25,6 +26,11 @@ interface ModeratedRow extends PostDetails {
 
 const THREAD_TITLE = sql<string>`coalesce(
   (select thread.title from posts as thread where thread.id = posts.thread_id), posts.title
+)`;
+
+const THREAD_EXCERPT = sql<string | null>`(
+  select left(thread.body, 300) || case when length(thread.body) > 300 then '…' else '' end
+  from posts as thread where thread.id = posts.thread_id
 )`;
 
 const GROUP_NAME = sql<string | null>`(select name from groups where groups.id = posts.group_id)`;
@@ -82,6 +88,7 @@ function selectModeratedPosts(db: Database): SelectQueryBuilder<DB, 'posts', Mod
   return selectPosts(db)
     .select([
       THREAD_TITLE.as('threadTitle'),
+      THREAD_EXCERPT.as('threadExcerpt'),
       GROUP_NAME.as('groupName'),
       AUTHOR_SUSPENDED.as('authorSuspended'),
       OPEN_REPORTS.as('reports'),
@@ -94,6 +101,7 @@ function toModeratedPost(row: ModeratedRow): ModeratedPost {
     ...toPostFields(row),
     threadId: getThreadId(row),
     threadTitle: row.threadTitle,
+    threadExcerpt: row.threadExcerpt,
     groupName: row.groupName,
     pinned: row.pinned,
     replyCount: row.replyCount,
