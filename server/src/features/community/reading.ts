@@ -41,7 +41,7 @@ export async function listThreads(
     group: sql<SqlBool>`group_id = ${viewer.groupId}`,
   };
   const conditions = audience ? [audienceConditions[audience]] : Object.values(audienceConditions);
-  // One index scan for each audience, so that other groups' threads are never read.
+  // Each audience has an index of its own, which one scan with `or` could not use in order.
   const scans = conditions.map((condition) => selectThreadIds(db, viewer, condition, cursor));
   const rows = await selectPosts(db)
     .where(sql<SqlBool>`id = any(array(${sql.join(scans, sql` union all `)}))`)
