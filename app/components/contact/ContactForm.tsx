@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useDraftForm } from '../../hooks/community/useDraftForm';
 import { sendMessage } from '../../stores/community/messageStore';
 import { useContentStore } from '../../stores/contentStore';
+import { useSessionStore } from '../../stores/sessionStore';
 import { showToast } from '../../utils/toast';
 import { AccountIntroduction } from '../account/AccountIntroduction';
 import { Banner } from '../common/banner/Banner';
@@ -18,6 +19,7 @@ import { FormTextField } from '../common/fields/FormTextField';
 import { PageScroll } from '../common/layout/PageScroll';
 import { Text } from '../common/text/Text';
 import { DraftActions } from '../community/drafts/DraftActions';
+import { SignInBanner } from './SignInBanner';
 
 interface ContactFormProps {
   messages: ContactMessage[] | undefined;
@@ -28,6 +30,7 @@ export function ContactForm({ messages, onSent }: ContactFormProps): ReactElemen
   const { t } = useTranslation(['contact', 'common']);
   const navigation = useNavigation();
   const replyTime = useContentStore(({ provider }) => provider?.replyTime);
+  const isSignInExpired = useSessionStore((state) => state.isSignInExpired);
   const { form, submission, ...draft } = useDraftForm({
     draftKey: 'contact',
     schema: contactRoutes.send.body,
@@ -69,6 +72,7 @@ export function ContactForm({ messages, onSent }: ContactFormProps): ReactElemen
         readOnly={submission.isSubmitting}
         characterLimit={LIMITS.postLength}
       />
+      {isSignInExpired && <SignInBanner />}
       <DraftActions submitLabel={t('send')} submission={submission} draft={draft} />
     </PageScroll>
   );

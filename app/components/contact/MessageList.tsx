@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ContactMessage } from '@stillpond/contract/records/contact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +7,13 @@ import { spacing } from '../../constants/spacing';
 import { useNewAnswers } from '../../hooks/community/useNewAnswers';
 import type { RemoteData } from '../../hooks/community/useRemoteData';
 import { useSessionStore } from '../../stores/sessionStore';
-import { Banner } from '../common/banner/Banner';
 import { PageList } from '../common/layout/PageList';
 import { EmptyState } from '../common/states/EmptyState';
 import { LoadGate } from '../common/states/LoadGate';
 import { HelpLink } from '../community/HelpLink';
 import { StaleDataBanner } from '../community/StaleDataBanner';
 import { MessageCard } from './MessageCard';
+import { SignInBanner } from './SignInBanner';
 
 interface MessageListProps {
   messages: ContactMessage[] | undefined;
@@ -28,20 +27,13 @@ export function MessageList({
   onWrite,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation('contact');
-  const navigation = useNavigation();
   const isSignInExpired = useSessionStore((state) => state.isSignInExpired);
   const hasNewAnswer = useNewAnswers(messages);
   const { status, isRefreshing, refresh } = remoteData;
 
   const header = (
     <View style={styles.header}>
-      {isSignInExpired && (
-        <Banner
-          message={t('signInExpired')}
-          action={{ label: t('signIn'), onPress: () => navigation.navigate('SignIn') }}
-        />
-      )}
-      <StaleDataBanner remoteData={remoteData} />
+      {isSignInExpired ? <SignInBanner /> : <StaleDataBanner remoteData={remoteData} />}
     </View>
   );
 

@@ -25,6 +25,6 @@ export const contact = {
   emptyTitle: 'No messages yet',
   emptyMessage: 'What you send appears here, with its answer. No question is too small.',
   write: 'Write a message',
-  signInExpired: 'Your sign-in has ended. Sign in again to see your earlier messages.',
+  signInExpired: 'Please sign in again to send messages and get their answers.',
   signIn: 'Sign in',
 } as const;

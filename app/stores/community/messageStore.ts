@@ -4,7 +4,9 @@ import { z } from 'zod';
 
 import { createMessage, fetchMessages, sendReadReceipt } from '../../services/contactService';
 import { runInBackground } from '../../services/crashService';
-import { setUnreadAnswerCount } from '../sessionStore';
+import type { RequestOptions } from '../../types/api';
+import { ApiError } from '../../utils/apiError';
+import { getToken, setUnreadAnswerCount, useSessionStore } from '../sessionStore';
 import { createOwnedStore } from './createOwnedStore';
 import { guardRequest } from './memberAccess';
 
@@ -29,9 +31,19 @@ function saveMessages(messages: ContactMessage[]): void {
   setUnreadAnswerCount(messages.filter(({ replyUnread }) => replyUnread).length);
 }
 
+/** A member never falls back to a guest's token, whose messages pass to whoever signs in next. */
+async function getRequestOptions(): Promise<RequestOptions> {
+  const token = await getToken();
+  const { member, isSignInExpired } = useSessionStore.getState();
+  if (isSignInExpired) {
+    throw new ApiError('unauthenticated');
+  }
+  return member ? { token } : {};
+}
+
 export async function refreshMessages(): Promise<void> {
   const messages = getMessages();
-  const newMessages = await guardRequest(fetchMessages());
+  const newMessages = await guardRequest(getRequestOptions().then(fetchMessages));
   // The response may predate a change that was made while it was in flight.
   if (messages !== getMessages()) {
     return refreshMessages();
@@ -40,7 +52,7 @@ export async function refreshMessages(): Promise<void> {
 }
 
 export async function sendMessage(newMessage: NewContactMessage): Promise<void> {
-  const message = await guardRequest(createMessage(newMessage));
+  const message = await guardRequest(createMessage(newMessage, await getRequestOptions()));
   saveMessages([message, ...(getMessages() ?? []).filter(({ id }) => id !== message.id)]);
 }
 

@@ -62,6 +62,19 @@ test("a guest's draft follows them when they sign in", async () => {
   expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Half a question');
 });
 
+test("a member whose sign-in has ended does not send under a guest's token", async () => {
+  const app = await renderMemberApp();
+  await app.navigate('Contact');
+  await typeText('Your message', 'Something private');
+  app.server.callersByToken.clear();
+
+  await pressControl('button', 'Send');
+  await pressControl('button', 'Send');
+
+  expect(app.community.messages.size).toBe(0);
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
 test("signing out erases the member's feed, messages and drafts from the phone", async () => {
   const app = await renderMemberApp();
   app.community.saveThread({ body: 'private thread' });
