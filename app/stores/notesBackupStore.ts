@@ -2,6 +2,7 @@ import { COLLECTION_NAMES, type CollectionName } from '@stillpond/contract/recor
 import { z } from 'zod';
 import { create } from 'zustand';
 
+import type { RecordScope } from '../services/records/recordScope';
 import { openStoredValue } from '../services/storage/appStorage';
 import { getRecordScope, openRecordScope } from './records/recordScopeStore';
 import { selectIsSignedIn, useSessionStore } from './sessionStore';
@@ -27,6 +28,11 @@ async function saveState(state: NotesBackupState): Promise<void> {
   useNotesBackupStore.setState(state);
 }
 
+/** The default is not stored, so that a fully backed-up member leaves no key behind. */
+function saveMemberSetting({ settings }: RecordScope, isEnabled: boolean): Promise<void> {
+  return isEnabled ? settings.remove([SETTING_NAME]) : settings.write(SETTING_NAME, false);
+}
+
 export async function loadNotesBackup(): Promise<void> {
   useNotesBackupStore.setState({ isEnabled: (await storedIsEnabled.read()) ?? true });
 }
@@ -34,18 +40,18 @@ export async function loadNotesBackup(): Promise<void> {
 export async function setNotesBackup(isEnabled: boolean): Promise<void> {
   const isSignedIn = selectIsSignedIn(useSessionStore.getState());
   if (isSignedIn) {
-    await getRecordScope().settings.write(SETTING_NAME, isEnabled);
+    await saveMemberSetting(getRecordScope(), isEnabled);
   }
   await saveState({ isEnabled, isSetForSignIn: !isSignedIn });
 }
 
 /** Call before `email` signs in. On a shared phone, nobody turns another member's backup on. */
 export async function restoreNotesBackup(email: string): Promise<void> {
-  const { settings } = openRecordScope(email);
-  const wasDisabled = (await settings.read(SETTING_NAME)) === false;
+  const scope = openRecordScope(email);
+  const wasDisabled = (await scope.settings.read(SETTING_NAME)) === false;
   const state = useNotesBackupStore.getState();
   const isEnabled = wasDisabled && !state.isSetForSignIn ? false : state.isEnabled;
-  await settings.write(SETTING_NAME, isEnabled);
+  await saveMemberSetting(scope, isEnabled);
   await saveState({ isEnabled, isSetForSignIn: false });
 }
 

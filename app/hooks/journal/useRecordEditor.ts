@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DraftStore } from '../../stores/journal/createDraftStore';
 import type { EditorSource } from '../../types/journal';
+import type { SaveOptions } from '../../types/records';
 import { useAsyncAction } from '../useAsyncAction';
 import { useCloseWithToast } from '../useCloseWithToast';
 import { useConfirm } from '../useConfirm';
@@ -17,7 +18,7 @@ interface RecordEditorOptions<Values extends FieldValues, Output> {
   /** The group of translations that names the kind of record. */
   keyPrefix: 'editor' | 'reviews';
   saveRecord: (id: string, values: Output, baseRevision: Revision | null) => Promise<void>;
-  removeRecord: (id: string) => Promise<void>;
+  removeRecord: (id: string, options: SaveOptions) => Promise<void>;
   onDraftDiscarded: () => void;
 }
 
@@ -54,7 +55,7 @@ export function useRecordEditor<Values extends FieldValues, Output>(
       destructive: true,
     });
     if (isConfirmed) {
-      await options.removeRecord(source.recordId);
+      await options.removeRecord(source.recordId, { baseRevision: source.revision });
       await autosave.removeDraft();
       closeWithToast(t(`${keyPrefix}.deleted`));
     }

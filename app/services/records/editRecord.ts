@@ -42,12 +42,14 @@ export function applyEdit<Content extends PersonalRecord>(
   };
 }
 
+/** Erases every version, except a current text that has arrived since `baseRevision`. */
 export function applyDeletion<Content extends PersonalRecord>(
   stored: Synced<Content>,
+  baseRevision: Revision | null,
   context: EditContext,
 ): Synced<Content> {
-  const tombstone = applyEdit(stored, createTombstone<Content>(stored), stored.revision, context);
-  return { ...tombstone, conflicts: [] };
+  const tombstone = createTombstone<Content>(stored);
+  return applyEdit({ ...stored, conflicts: [] }, tombstone, baseRevision, context);
 }
 
 /** Keeps the current revision and `updatedAt`, so that it cannot beat an edit on another phone. */

@@ -39,9 +39,12 @@ export async function saveRecord<Content extends PersonalRecord>(
 export async function removeRecord<Content extends PersonalRecord>(
   replica: Replica<Content>,
   id: string,
+  { baseRevision }: SaveOptions = {},
 ): Promise<void> {
   await updateRecord(replica, id, (stored, context) =>
-    stored && !stored.deleted ? applyDeletion(stored, context) : undefined,
+    stored && !stored.deleted
+      ? applyDeletion(stored, baseRevision ?? stored.revision, context)
+      : undefined,
   );
 }
 

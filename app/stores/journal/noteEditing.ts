@@ -1,8 +1,10 @@
 import type { Worksheet } from '@stillpond/contract/records/course';
+import type { Note } from '@stillpond/contract/records/personal';
 import type { Revision } from '@stillpond/contract/records/synced';
 
 import { getServices } from '../../services/appServices';
 import type { Draft, EditorSource, NoteTarget } from '../../types/journal';
+import type { Conflict } from '../../types/records';
 import { createId } from '../../utils/ids';
 import { createBlankNote, noteDraftSchema } from '../../utils/journal/noteForm';
 import { type NoteValues, sortNotes } from '../../utils/journal/notes';
@@ -69,4 +71,10 @@ export async function saveNote(
   const storedNote = await noteStore.read(id);
   const createdAt = storedNote?.createdAt ?? getServices().clock.now().toISOString();
   await noteStore.save({ ...values, id, createdAt }, { baseRevision });
+}
+
+/** Saves first, so that an interruption leaves the text twice and never loses it. */
+export async function saveConflictAsNote({ record, version }: Conflict<Note>): Promise<void> {
+  await noteStore.save({ ...version, id: createId() });
+  await noteStore.discardConflict(record.id, version.revision);
 }

@@ -32,7 +32,7 @@ export interface RecordStore<Content> extends Omit<StoreApi<RecordState<Content>
   load: () => Promise<void>;
   read: (id: string) => Promise<Synced<Content> | undefined>;
   save: (input: RecordInput<Content>, options?: SaveOptions) => Promise<Revision | null>;
-  remove: (id: string) => Promise<void>;
+  remove: (id: string, options?: SaveOptions) => Promise<void>;
   restoreConflict: (id: string, revision: Revision) => Promise<void>;
   discardConflict: (id: string, revision: Revision) => Promise<void>;
 }
@@ -103,7 +103,7 @@ export function createRecordStore<Name extends CollectionName>(
       return record?.deleted ? undefined : record;
     },
     save: (input, options) => saveRecord(getReplica(), input, options),
-    remove: (id) => removeRecord(getReplica(), id),
+    remove: (id, options) => removeRecord(getReplica(), id, options),
     restoreConflict: (id, revision) => restoreConflict(getReplica(), id, revision),
     discardConflict: (id, revision) => discardConflict(getReplica(), id, revision),
   };

@@ -177,6 +177,15 @@ describe('text that arrives while its note is being edited', () => {
     ]);
   });
 
+  test('can be kept as a note of its own', async () => {
+    await pressButton('Keep both as separate notes');
+
+    expect(await listNotes()).toMatchObject([
+      { text: 'From this phone', conflicts: [] },
+      { text: 'From the other phone', conflicts: [] },
+    ]);
+  });
+
   test('can be discarded', async () => {
     await pressButton('Discard this version');
     await pressButton('Discard');

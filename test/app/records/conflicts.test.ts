@@ -52,6 +52,23 @@ describe('a save from an editor that was open while the note changed', () => {
 
     expect([await listNoteTexts(), await listConflictTexts()]).toEqual([['Typed'], []]);
   });
+
+  test('erases the conflict with the note', async () => {
+    await saveOverUnseenEdit();
+
+    await noteStore.remove(note.id);
+
+    expect(await listConflictTexts()).toEqual([]);
+  });
+});
+
+test('a deletion from an editor that was open while the note changed keeps the unseen text', async () => {
+  const baseRevision = await noteStore.save(note);
+  await noteStore.save({ ...note, text: 'Unseen' });
+
+  await noteStore.remove(note.id, { baseRevision });
+
+  expect([await listNoteTexts(), await listConflictTexts()]).toEqual([[], ['Unseen']]);
 });
 
 describe('importing an archive', () => {

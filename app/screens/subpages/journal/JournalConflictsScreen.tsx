@@ -7,6 +7,7 @@ import { Subpage } from '../../../components/common/layout/Subpage';
 import { EmptyState } from '../../../components/common/states/EmptyState';
 import { Text } from '../../../components/common/text/Text';
 import { ConflictCard } from '../../../components/tabs/journal/conflicts/ConflictCard';
+import { KeepBothLink } from '../../../components/tabs/journal/conflicts/KeepBothLink';
 import { useConflicts } from '../../../hooks/useRecords';
 import { noteStore, surveyStore } from '../../../stores/recordStores';
 import type { Conflict } from '../../../types/records';
@@ -39,7 +40,9 @@ export function JournalConflictsScreen(): ReactElement {
             title={t('conflicts.note', { date: formatDate(conflict.version.date, 'withYear') })}
             store={noteStore}
             conflict={conflict}
-          />
+          >
+            {!conflict.record.deleted && <KeepBothLink conflict={conflict} />}
+          </ConflictCard>
         ))}
         {reviewConflicts.map((conflict) => (
           <ConflictCard

@@ -1,5 +1,5 @@
 import type { PersonalRecord } from '@stillpond/contract/records/personal';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +22,8 @@ interface ConflictCardProps<Content> {
   title: string;
   store: RecordStore<Content>;
   conflict: Conflict<Content>;
+  /** Further actions. */
+  children?: ReactNode;
 }
 
 function VersionText({ label, version }: { label: string; version: PersonalRecord }): ReactElement {
@@ -47,6 +49,7 @@ export function ConflictCard<Content extends PersonalRecord>({
   title,
   store,
   conflict: { record, version },
+  children,
 }: ConflictCardProps<Content>): ReactElement {
   const { t } = useTranslation('journal');
   const confirm = useConfirm();
@@ -83,6 +86,7 @@ export function ConflictCard<Content extends PersonalRecord>({
           onPress={restore.run}
           style={styles.restoreButton}
         />
+        {children}
         <TextLink
           align="center"
           color="danger"

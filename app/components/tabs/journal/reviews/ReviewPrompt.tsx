@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../../constants/spacing';
+import { useIsTextLarge } from '../../../../hooks/useIsTextLarge';
 import { useSettingsStore } from '../../../../stores/settingsStore';
 import type { WeekProgress } from '../../../../utils/journal/progress';
 import { Companion } from '../../../art/Companion';
@@ -20,6 +21,7 @@ interface ReviewPromptProps {
 export function ReviewPrompt({ week, tone }: ReviewPromptProps): ReactElement {
   const { t } = useTranslation('journal');
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const hideNumbers = useSettingsStore((settings) => settings.hideNumbers);
   const { runWeek, status, loggedDayCount } = week;
 
@@ -29,7 +31,7 @@ export function ReviewPrompt({ week, tone }: ReviewPromptProps): ReactElement {
       onPress={() => navigation.navigate('ReviewForm', runWeek)}
       style={styles.card}
     >
-      <Companion size={44} mood={4} />
+      {!isTextLarge && <Companion size={44} mood={4} />}
       <View style={styles.texts}>
         <ReviewDraftBadge runWeek={runWeek} />
         <Text variant="bodyStrong">
