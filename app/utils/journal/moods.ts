@@ -10,7 +10,7 @@ import { getCourseAttribution } from '../practice/practiceSession';
 import { getCurrentRunWeek, isCurrentRun, isSameRun } from './runs';
 
 interface MoodSources {
-  notes: readonly Pick<Note, 'date' | 'mood'>[];
+  notes: readonly Pick<Note, 'date' | 'mood' | 'sessionId'>[];
   /** Of every run, newest first. */
   sessions: readonly PracticeSession[];
   current: CurrentCourse | null;
@@ -55,10 +55,20 @@ export function getWeeklyMoods(runKey: RunKey, sources: MoodSources): Map<number
   const findWeek = createWeekLookup(runKey, sources);
   const days = new Set(sources.notes.map(({ date }) => date));
   const weeksByDay = new Map([...days].map((day) => [day, findWeek(day)]));
+  const sessionsById = new Map(sources.sessions.map((session) => [session.id, session]));
+
+  function getNoteWeek(date: Day, sessionId: string | null): number | null {
+    const session = sessionsById.get(sessionId ?? '');
+    // A practice knows its week exactly, even if the person chose another later that day.
+    if (session?.date === date) {
+      return isSameRun(session, runKey) ? session.week : null;
+    }
+    return weeksByDay.get(date) ?? null;
+  }
 
   const totalsByWeek = new Map<number, { sum: number; count: number }>();
-  for (const { date, mood } of sources.notes) {
-    const week = weeksByDay.get(date) ?? null;
+  for (const { date, mood, sessionId } of sources.notes) {
+    const week = getNoteWeek(date, sessionId);
     if (week !== null && mood !== null) {
       const { sum, count } = totalsByWeek.get(week) ?? { sum: 0, count: 0 };
       totalsByWeek.set(week, { sum: sum + mood, count: count + 1 });

@@ -10,8 +10,8 @@ import { isCurrentRun, isInRunWeek, isSameRun } from './runs';
 
 export interface WeekProgress {
   runWeek: RunWeek;
-  /** `ending` is the current week on its last day. */
-  status: 'past' | 'ending' | 'current' | 'unreached';
+  /** `ending` is the current week on its last day. `skipped` applies only at one's own pace. */
+  status: 'past' | 'skipped' | 'ending' | 'current' | 'unreached';
   minutes: number;
   loggedDayCount: number;
   review: Synced<SurveyResponse> | undefined;
@@ -82,11 +82,14 @@ export function getRunProgress(runKey: RunKey, sources: ProgressSources): RunPro
   function getWeekProgress(week: number): WeekProgress {
     const runWeek = { ...runKey, week };
     const earlierRunStatus = week <= lastActiveWeek ? 'past' : 'unreached';
+    const status = current ? getCurrentRunStatus(week, current) : earlierRunStatus;
+    const loggedDayCount = countLoggedDays(sessions, runWeek);
+    const isSkipped = current?.mode === 'ownPace' && status === 'past' && loggedDayCount === 0;
     return {
       runWeek,
-      status: current ? getCurrentRunStatus(week, current) : earlierRunStatus,
+      status: isSkipped ? 'skipped' : status,
       minutes: Math.round(sumSeconds(sessions.filter((session) => session.week === week)) / 60),
-      loggedDayCount: countLoggedDays(sessions, runWeek),
+      loggedDayCount,
       review: reviews.find((review) => review.week === week),
     };
   }

@@ -93,14 +93,23 @@ test.each([
   expect(findWeekToReview(weeks)?.runWeek.week).toBe(expectedWeek);
 });
 
+test("at one's own pace, a skipped week is not the week to review", () => {
+  const { weeks } = getProgress({
+    current: createCurrentCourse('2027-01-20', { mode: 'ownPace', manualWeek: 5, startDate: null }),
+    sessions: [createSession({ week: 1 })],
+  });
+
+  expect(findWeekToReview(weeks)?.runWeek.week).toBe(1);
+});
+
 describe('getWeeklyMoods', () => {
   const today = '2027-03-01';
 
   test("places an earlier run's notes by the practice of the preceding seven days", () => {
     const sessions = [createSession({ date: '2027-01-12', week: 2 })];
     const notes = [
-      { date: '2027-01-18', mood: 4 },
-      { date: '2027-01-19', mood: 1 },
+      { date: '2027-01-18', mood: 4, sessionId: null },
+      { date: '2027-01-19', mood: 1, sessionId: null },
     ];
 
     expect(getWeeklyMoods(FIRST_RUN, { notes, sessions, current: null, today })).toEqual(
@@ -108,9 +117,23 @@ describe('getWeeklyMoods', () => {
     );
   });
 
+  test("gives the note of a practice that practice's week, after another week is chosen", () => {
+    const current = createCurrentCourse(today, {
+      mode: 'ownPace',
+      manualWeek: 5,
+      startDate: today,
+    });
+    const session = createSession({ date: today, week: 1 });
+    const notes = [{ date: today, mood: 2, sessionId: session.id }];
+
+    expect(getWeeklyMoods(FIRST_RUN, { notes, sessions: [session], current, today })).toEqual(
+      new Map([[1, 2]]),
+    );
+  });
+
   test("places today's note in the chosen week at one's own pace", () => {
     const current = createCurrentCourse(today, { mode: 'ownPace', manualWeek: 5 });
-    const notes = [{ date: today, mood: 2 }];
+    const notes = [{ date: today, mood: 2, sessionId: null }];
 
     expect(getWeeklyMoods(FIRST_RUN, { notes, sessions: [], current, today })).toEqual(
       new Map([[5, 2]]),
