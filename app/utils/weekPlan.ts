@@ -3,7 +3,6 @@ import type { BlogPost, Track } from '@stillpond/contract/records/content';
 import type { Assignment, Practice } from '@stillpond/contract/records/course';
 import type { PracticeSession } from '@stillpond/contract/records/personal';
 import { getTrackWeek, listAssignmentsForDay } from '@stillpond/contract/rules/coursePlan';
-import type { CoursePosition } from '@stillpond/contract/rules/courseWeek';
 import { DAYS_PER_WEEK } from '@stillpond/contract/rules/days';
 import { getDisplayMinutes } from '@stillpond/contract/rules/listening';
 
@@ -106,15 +105,19 @@ export function isPractisedOn(
     );
 }
 
-/** A week invites its review on its last day, and until the first day of the next has passed. */
-export function getWeekToReview({ phase, week, dayOfWeek }: CoursePosition): number | null {
+/**
+ * A week invites its review from its last day until the first day of the next has passed. At
+ * one's own pace the previous week may have been skipped, so only the current one is offered.
+ */
+export function getWeekToReview({ mode, position }: CurrentCourse): number | null {
+  const { phase, week, dayOfWeek } = position;
   if (phase === 'before') {
     return null;
   }
   if (phase !== 'during' || dayOfWeek === DAYS_PER_WEEK) {
     return week;
   }
-  return dayOfWeek === 1 && week > 1 ? week - 1 : null;
+  return mode === 'weekly' && dayOfWeek === 1 && week > 1 ? week - 1 : null;
 }
 
 /** The course's posts up to the current week, newest first. */

@@ -15,7 +15,7 @@ export const home = {
     shorter: 'Shorter: {{title}} · {{length}}',
     restart: 'Start from the beginning',
     nextWeek: 'Begin week {{week, number}}',
-    movedToWeek: 'You are now in week {{week, number}}, at your own pace.',
+    movedToWeek: 'Week {{week, number}}, at your own pace',
   },
   worksheet: { action: 'Write' },
   review: { title: 'Look back on week {{week, number}}', action: 'Review' },

@@ -18,12 +18,10 @@ function buildConsole() {
  */
 export default async function globalSetup() {
   const skippedBuilds = process.env.SKIP_BUILD?.split(',') ?? [];
-  if (!process.env.APP_URL && !skippedBuilds.includes('app')) {
-    await exportWebApp();
-  }
-  if (!skippedBuilds.includes('console')) {
-    await buildConsole();
-  }
+  await Promise.all([
+    !process.env.APP_URL && !skippedBuilds.includes('app') && exportWebApp(),
+    !skippedBuilds.includes('console') && buildConsole(),
+  ]);
   if (process.env.APP_URL) {
     return undefined;
   }

@@ -45,5 +45,5 @@ export function TextLink({
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: spacing.sm },
 });

@@ -39,7 +39,7 @@ export function TodayChecklist({ current }: { current: CurrentCourse }): ReactEl
     (post) => post.week === week && post.practices.length > 0,
   );
   const worksheet = course.plan[week - 1]?.worksheet;
-  const reviewWeek = getWeekToReview(current.position);
+  const reviewWeek = getWeekToReview(current);
 
   if (posts.length === 0 && !worksheet && reviewWeek === null) {
     return null;
