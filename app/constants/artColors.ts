@@ -52,7 +52,7 @@ export const scenePalettes: Record<ScenePhase, ScenePalette> = {
     tree: '#2A6660',
     water: '#1F4560',
     ripple: '#35627F',
-    stone: '#8395A5',
+    stone: '#9BABB9',
     stoneShade: '#536678',
   },
 };

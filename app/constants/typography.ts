@@ -3,7 +3,7 @@ import type { TextStyle } from 'react-native';
 export const TITLE_FONT_FAMILY = 'PatrickHand_400Regular';
 
 /** The limit on scaling for headers and bars, which would otherwise crowd out the content. */
-export const MAX_HEADER_FONT_SCALE = 1.4;
+export const MAX_HEADER_FONT_SCALE = 1.3;
 
 export const typography = {
   // The title font's descenders are clipped at a smaller line height.

@@ -27,7 +27,7 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'product', testIgnore: 'screenshots/**' },
+    { name: 'product' },
     { name: 'screenshots', testDir: './screens', testMatch: '*.{spec,picture}.ts' },
   ],
 });

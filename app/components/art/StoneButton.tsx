@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../../constants/spacing';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { MAP_SIZE, type StonePlacement } from '../../utils/stoneLayout';
 import { Touchable } from '../common/buttons/Touchable';
 import { Text } from '../common/text/Text';
@@ -34,7 +35,11 @@ export function StoneButton({ stone, weekCount, status, onPress }: StoneButtonPr
       ]}
     >
       {!isCurrent && (
-        <Text variant="captionStrong" color="onAccent" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="captionStrong"
+          color="onAccent"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {week}
         </Text>
       )}

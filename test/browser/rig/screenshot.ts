@@ -19,16 +19,13 @@ async function saveScreenshot(page: Page, fileName: string) {
   });
 }
 
-function getDefaultWidths(page: Page) {
-  return page.viewportSize()!.width < Math.min(...CONSOLE_WIDTHS) ? PHONE_WIDTHS : CONSOLE_WIDTHS;
-}
-
 /**
  * Saves screenshots/<name>-<width>-<theme>.png for each width and theme, and for a screen of the
  * app also <name>-large-text.png.
  */
-export async function saveScreenshots(page: Page, name: string, widths = getDefaultWidths(page)) {
+export async function saveScreenshots(page: Page, name: string) {
   const viewport = page.viewportSize()!;
+  const widths = viewport.width < Math.min(...CONSOLE_WIDTHS) ? PHONE_WIDTHS : CONSOLE_WIDTHS;
   const isApp = page.url().startsWith(getAppUrl());
   await setSystemFont(page);
   for (const width of widths) {

@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { LIMITS } from '@stillpond/contract/limits';
 
 import { pressButton } from '../rig/controls';
@@ -15,14 +16,14 @@ test('content that is loading, has failed, or needs a connection', async ({
   openPhone,
 }) => {
   const phone = await openPhone({ code: null, time: TOUR_TIME });
-  const failure = new AbortController();
-  await phone.route('**/content/tracks', (route) =>
-    failure.signal.addEventListener('abort', () => void route.abort()),
-  );
+  const tracksUrl = '**/content/tracks';
+  const heldRequests: Route[] = [];
+  await phone.route(tracksUrl, (route) => void heldRequests.push(route));
   await joinWithCode(phone, await backend.createCode());
   await checkScreen(phone, 'home-loading', 'Today’s practice');
 
-  failure.abort();
+  await phone.route(tracksUrl, (route) => route.abort());
+  await Promise.all(heldRequests.map((route) => route.abort()));
   await checkScreen(phone, 'home-failed', 'That did not load');
 
   await phone.context().setOffline(true);

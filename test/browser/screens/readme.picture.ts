@@ -65,6 +65,8 @@ test("the README's picture of the app", async ({ backend, openPhone }) => {
   await phone.emulateMedia({ colorScheme: 'light' });
 
   await openTab(phone, 'Home');
+  await phone.getByRole('checkbox').first().click();
+  await expect(phone.getByRole('checkbox').first()).toBeChecked();
   const home = await captureScreen(phone, 'Day 2 of 7');
 
   await phone

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KEYBOARD_CLEARANCE, spacing } from '../../../constants/spacing';
 import { useBottomInset } from '../../../hooks/useBottomInset';
@@ -20,6 +21,7 @@ export function PageScroll({
   children,
   ...refreshProps
 }: PageScrollProps): ReactElement {
+  const insets = useSafeAreaInsets();
   const paddingBottom = useBottomInset() + spacing.xl;
 
   return (
@@ -28,7 +30,7 @@ export function PageScroll({
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
-      refreshControl={useRefreshControl(refreshProps)}
+      refreshControl={useRefreshControl(refreshProps, fullBleed ? insets.top : 0)}
       contentContainerStyle={[
         styles.content,
         !fullBleed && [styles.margins, { paddingBottom }],

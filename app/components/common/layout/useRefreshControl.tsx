@@ -9,10 +9,10 @@ export interface RefreshProps {
   refreshing?: boolean;
 }
 
-export function useRefreshControl({
-  onRefresh,
-  refreshing = false,
-}: RefreshProps): ReactElement<RefreshControlProps> | undefined {
+export function useRefreshControl(
+  { onRefresh, refreshing = false }: RefreshProps,
+  topOffset = 0,
+): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
 
   return (
@@ -20,6 +20,7 @@ export function useRefreshControl({
       <RefreshControl
         refreshing={refreshing}
         onRefresh={onRefresh}
+        progressViewOffset={topOffset}
         tintColor={colors.accentText}
         colors={[colors.accentText]}
         progressBackgroundColor={colors.sunken}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../constants/spacing';
+import { MAX_HEADER_FONT_SCALE } from '../../../constants/typography';
 import { Touchable } from '../../common/buttons/Touchable';
 import { Icon, type IconName } from '../../common/icon/Icon';
 import { Text } from '../../common/text/Text';
@@ -24,7 +25,7 @@ export function JournalPromptRow({
     <Touchable aria-label={`${actionLabel}: ${title}`} onPress={onPress} style={styles.row}>
       <Icon name={icon} size={28} color="outline" />
       <Text style={styles.title}>{title}</Text>
-      <Text variant="smallStrong" color="accentText" maxFontSizeMultiplier={1.3}>
+      <Text variant="smallStrong" color="accentText" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {actionLabel}
       </Text>
     </Touchable>

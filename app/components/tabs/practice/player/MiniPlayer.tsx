@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius } from '../../../../constants/radius';
 import { spacing } from '../../../../constants/spacing';
+import { MAX_HEADER_FONT_SCALE } from '../../../../constants/typography';
 import { createStylesHook } from '../../../../hooks/createStylesHook';
 import { endPractice } from '../../../../stores/playback/activePractice';
 import { selectRemainingSec, usePlaybackStore } from '../../../../stores/playback/playbackStore';
@@ -16,7 +17,11 @@ import { Touchable } from '../../../common/buttons/Touchable';
 import { Text } from '../../../common/text/Text';
 import { PlayPauseButton } from './PlayPauseButton';
 
-const TEXT_PROPS = { color: 'onInverse', numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const;
+const TEXT_PROPS = {
+  color: 'onInverse',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE,
+} as const;
 
 /** Apart from the bar, so that it alone renders each second. */
 function TimeLeft(): ReactElement {
