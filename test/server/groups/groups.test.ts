@@ -90,6 +90,18 @@ describe('editing a group', () => {
     expect((await listEvents(guest))[0]).toMatchObject({ startsAt, location: 'The Barn' });
   });
 
+  test('gives a new start time only to the classes that were not moved by hand', async () => {
+    const { params, guest } = await createJoinedGroup();
+    const [firstClass] = await listEvents(guest);
+    const startsAt = '2027-01-11T18:30:00.000Z';
+    await teacher.call(eventRoutes.update, { params: { id: firstClass!.id }, body: { startsAt } });
+    await teacher.call(groupRoutes.update, { params, body: { classTime: '19:00' } });
+    expect((await listEvents(guest)).slice(0, 2)).toMatchObject([
+      { startsAt },
+      { startsAt: '2027-01-19T19:00:00.000Z' },
+    ]);
+  });
+
   test('does not restore a deleted class', async () => {
     const { params, guest } = await createJoinedGroup();
     await teacher.call(eventRoutes.remove, { params: { id: (await listEvents(guest))[2]!.id } });

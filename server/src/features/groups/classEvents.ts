@@ -1,3 +1,4 @@
+import type { Day } from '@stillpond/contract/fields';
 import type { Course } from '@stillpond/contract/records/course';
 import type { GroupInput } from '@stillpond/contract/routes/admin/groups';
 import { listWeekStartDates } from '@stillpond/contract/rules/courseWeek';
@@ -7,11 +8,13 @@ import { sql } from 'kysely';
 
 import type { ChangeContext } from '../../platform/admin/auditLog';
 import { addMilliseconds, MINUTE_MS } from '../../platform/clock';
+import type { Database } from '../../platform/database/database';
 
 type Context = Pick<ChangeContext, 'db' | 'now'>;
 type ScheduledGroup = GroupInput & { id: string; weeks: number };
 
 interface PlannedClass {
+  day: Day;
   times: { startsAt: Date; endsAt: Date };
   location: string | null;
   url: string | null;
@@ -19,7 +22,8 @@ interface PlannedClass {
 
 /**
  * Applies the difference between two schedules to the group's class events. A class that a teacher
- * has edited or deleted stays that way, except for the fields that the difference covers.
+ * has edited or deleted stays that way, except for the fields that the difference covers. A class
+ * that was rescheduled by hand keeps its times unless its week moves to another date.
  */
 export async function updateClassEvents(
   context: Context,
@@ -64,7 +68,7 @@ function planClasses(group: ScheduledGroup): PlannedClass[] {
   return listWeekStartDates(group).map((day) => {
     const startsAt = getZonedInstant(day, classTime, timeZone);
     const endsAt = addMilliseconds(startsAt, classMinutes * MINUTE_MS);
-    return { times: { startsAt, endsAt }, location, url };
+    return { day, times: { startsAt, endsAt }, location, url };
   });
 }
 
@@ -88,11 +92,14 @@ async function insertClass(
 async function updateClass(
   { db, now }: Context,
   key: ClassKey,
-  { times, location, url }: PlannedClass,
+  { day, times, location, url }: PlannedClass,
   previous: PlannedClass,
 ): Promise<void> {
+  const needsNewTimes =
+    day !== previous.day ||
+    (!isEqual(times, previous.times) && (await startsAsPlanned(db, key, previous)));
   const changes = {
-    ...(!isEqual(times, previous.times) && times),
+    ...(needsNewTimes && times),
     ...(location !== previous.location && { location }),
     ...(url !== previous.url && { url }),
   };
@@ -102,4 +109,17 @@ async function updateClass(
     .set({ ...changes, version: sql`version + 1`, updatedAt: now })
     .where((eb) => eb.and(key))
     .execute();
+}
+
+async function startsAsPlanned(
+  db: Database,
+  key: ClassKey,
+  { times }: PlannedClass,
+): Promise<boolean> {
+  const event = await db
+    .selectFrom('events')
+    .select('id')
+    .where((eb) => eb.and({ ...key, startsAt: times.startsAt }))
+    .executeTakeFirst();
+  return event !== undefined;
 }
