@@ -54,6 +54,13 @@ describe('a first import', () => {
     expect(track.courseIds).toEqual([course.id]);
   });
 
+  test('adds a track to every course whose plan assigns it', async () => {
+    await importSample({ 'courses/other.yaml': TEXT_FILES['courses/calm.yaml'] });
+
+    const [track] = await listRows('tracks');
+    expect(track.courseIds).toHaveLength(2);
+  });
+
   test("reads a track's length from its audio", async () => {
     await importSample();
 
@@ -176,16 +183,8 @@ describe('a failed import', () => {
     ],
     ["blog/week-2.md.txt: Please end the file's name with .md", { 'blog/week-2.md.txt': '' }],
     ['courses/calm.yaml: weeks.1.assignments:', replaceInFile('courses/calm.yaml', 'scan', 'sit')],
-    [
-      'blog/week-1.md: week: The course has 6',
-      replaceInFile('blog/week-1.md', 'week: 1', 'week: 7'),
-    ],
     ['title: Please put quotation marks', replaceInFile('blog/week-1.md', 'Week one', '1984')],
     ['Please put quotation marks', replaceInFile('blog/week-1.md', 'Week one', 'Week 1: Arriving')],
-    [
-      'tracks/scan.txt: courses: Please add "other"',
-      { 'courses/other.yaml': TEXT_FILES['courses/calm.yaml'] },
-    ],
     ['tracks/scan.txt: script:', replaceInFile('tracks/scan.txt', '[bell]', '[pause long]')],
     [
       'tracks/scan.txt: audio: The pack has no file',

@@ -1,3 +1,5 @@
+import { union } from 'es-toolkit';
+
 import type { MediaFile } from '../../platform/media/mediaFiles';
 import {
   PACK_TABLES,
@@ -8,6 +10,7 @@ import {
 } from './format';
 import { FIELD_IMPORTERS, type ImportLinks } from './importFields';
 import type { PackRecord, RecordImporter } from './recordImporter';
+import { listTrackReferences } from './validatePack';
 
 export async function importLibrary(
   importer: RecordImporter,
@@ -16,12 +19,24 @@ export async function importLibrary(
 ): Promise<void> {
   // Courses and tracks refer to each other, so their ids are settled before either is written.
   const courseIds = await importer.resolveIds('courses', pack.courses);
-  const entries = omitOrphans(pack, courseIds);
+  const entries = omitOrphans(linkAssignedTracks(pack), courseIds);
   const trackIds = await importer.resolveIds('tracks', entries.tracks);
   const links = { courseIds, trackIds, mediaFiles };
   for (const table of PACK_TABLES) {
     await importer.importRecords(table, buildRecords(table, entries, links));
   }
+}
+
+/** Adds each course to the tracks that its plan assigns, so that its participants can play them. */
+function linkAssignedTracks(pack: PackEntries): PackEntries {
+  const tracks = pack.tracks.map((track) => {
+    const assigningSlugs = pack.courses
+      .filter((course) => listTrackReferences(course).some(({ slug }) => slug === track.slug))
+      .map(({ slug }) => slug);
+    const courses = union(track.fields.courses, assigningSlugs);
+    return { ...track, fields: { ...track.fields, courses } };
+  });
+  return { ...pack, tracks };
 }
 
 /** Leaves out what belongs only to courses that a teacher has deleted. */

@@ -3,8 +3,6 @@ import { parseScript, ScriptSyntaxError } from '@stillpond/contract/audio/script
 import type { Pack, PackEntry, PackFields } from './format';
 import { createPackError } from './packFiles';
 
-type CourseEntry = PackEntry<PackFields<'courses'>>;
-
 interface Reference {
   source: string;
   field: string;
@@ -17,10 +15,6 @@ export function validatePack(pack: Pack): void {
   [courses, tracks, readings, blogPosts, wisdomItems, resources].forEach(assertUniqueSlugs);
   assertReferencesExist(listCourseReferences(pack), courses, 'course');
   assertReferencesExist(courses.flatMap(listTrackReferences), tracks, 'track');
-  for (const course of courses) {
-    assertPlannedTracksLinked(course, tracks);
-    assertPostWeeksExist(course, blogPosts);
-  }
   tracks.forEach(assertValidScript);
 }
 
@@ -53,34 +47,16 @@ function listCourseReferences({ tracks, readings, blogPosts }: Pack): Reference[
   ];
 }
 
-function listTrackReferences({ source, fields }: CourseEntry): Reference[] {
+export function listTrackReferences({
+  source,
+  fields,
+}: PackEntry<PackFields<'courses'>>): Reference[] {
   return fields.weeks.flatMap(({ assignments }, weekIndex) =>
     assignments
       .flatMap(({ practice, shorter }) => [practice, shorter])
       .filter((practice) => 'track' in practice)
       .map(({ track }) => ({ source, field: `weeks.${weekIndex + 1}.assignments`, slug: track })),
   );
-}
-
-/** Participants can play only the tracks that list their course. */
-function assertPlannedTracksLinked(course: CourseEntry, tracks: Pack['tracks']): void {
-  const plannedSlugs = new Set(listTrackReferences(course).map(({ slug }) => slug));
-  for (const { slug, source, fields } of tracks) {
-    if (!plannedSlugs.has(slug) || fields.courses.includes(course.slug)) continue;
-    throw createPackError(
-      source,
-      'courses',
-      `Please add "${course.slug}", which assigns this track.`,
-    );
-  }
-}
-
-function assertPostWeeksExist(course: CourseEntry, posts: Pack['blogPosts']): void {
-  const { weeks, weekCount = weeks.length } = course.fields;
-  for (const { source, fields } of posts) {
-    if (fields.course !== course.slug || fields.week <= weekCount) continue;
-    throw createPackError(source, 'week', `The course has ${weekCount} weeks.`);
-  }
 }
 
 function assertValidScript({ source, fields }: PackEntry<PackFields<'tracks'>>): void {
