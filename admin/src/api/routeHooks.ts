@@ -6,6 +6,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useNotify } from 'react-admin';
 
 import { queryClient } from './queryClient';
 import { sendRequest } from './sendRequest';
@@ -22,12 +23,17 @@ export function useRouteQuery<R extends Route>(
   });
 }
 
-/** On success it invalidates every query, so that lists and counts show the change. */
+/** On success it announces `doneMessage` and invalidates every query, so that lists update. */
 export function useRouteMutation<R extends Route>(
   route: R,
+  doneMessage?: string,
 ): UseMutationResult<RouteResponse<R>, Error, RouteInput<R>> {
+  const notify = useNotify();
   return useMutation({
     mutationFn: (input: RouteInput<R>) => sendRequest(route, input),
-    onSuccess: () => void queryClient.invalidateQueries(),
+    onSuccess: () => {
+      if (doneMessage) notify(doneMessage);
+      void queryClient.invalidateQueries();
+    },
   });
 }

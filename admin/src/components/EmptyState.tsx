@@ -14,7 +14,7 @@ export function EmptyState({ title, message, action }: EmptyStateProps): ReactEl
     <Stack spacing={1} sx={{ alignItems: 'center', px: 2, py: 6, textAlign: 'center' }}>
       <Companion size={96} />
       <Typography variant="h2">{title}</Typography>
-      <Typography color="textSecondary" sx={{ maxWidth: 440, mb: 1 }}>
+      <Typography color="textSecondary" sx={{ maxWidth: 440, mb: 1, textWrap: 'balance' }}>
         {message}
       </Typography>
       {action}

@@ -57,8 +57,19 @@ export function createSurfaceOverrides(colors: Colors): ThemeOptions['components
         root: { backgroundColor: colors.text, color: colors.card, fontWeight: 600 },
       },
     },
-    // The default position, at the bottom, would cover the save bar.
-    RaNotification: { defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } } },
+    // Clears the save bar, and lets clicks through to whatever it covers.
+    MuiSnackbar: { styleOverrides: { root: { '&&': { bottom: 96, pointerEvents: 'none' } } } },
+    MuiChip: {
+      styleOverrides: {
+        root: {
+          height: 36,
+          borderRadius: RADIUS.pill,
+          backgroundColor: colors.softAccent,
+          fontWeight: 600,
+        },
+        deleteIcon: { color: colors.accentText },
+      },
+    },
     MuiTooltip: {
       styleOverrides: {
         tooltip: { backgroundColor: colors.text, color: colors.card, fontSize: '0.8125rem' },

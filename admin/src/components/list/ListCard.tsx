@@ -1,4 +1,5 @@
 import { Button, Stack, TableContainer } from '@mui/material';
+import { noop } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import {
   FilterLiveForm,
@@ -14,6 +15,8 @@ import { RetryState } from '../RetryState';
 import { SectionCard } from '../SectionCard';
 
 const PAGE_SIZE = 30;
+/** `ListContent` shows the error, so react-admin's toast would repeat it. */
+const QUERY_OPTIONS = { onError: noop };
 
 export interface ListCardProps {
   /** Defaults to the enclosing `<Resource>`. */
@@ -39,7 +42,14 @@ export function ListCard({
 }: ListCardProps): ReactElement {
   return (
     // Stored filters would hide a record that has just been created, so `storeKey` is off.
-    <ListBase resource={resource} sort={sort} filter={filter} perPage={PAGE_SIZE} storeKey={false}>
+    <ListBase
+      resource={resource}
+      sort={sort}
+      filter={filter}
+      perPage={PAGE_SIZE}
+      storeKey={false}
+      queryOptions={QUERY_OPTIONS}
+    >
       <SectionCard>
         {filters && <FilterBar>{filters}</FilterBar>}
         <ListContent empty={empty}>{children}</ListContent>

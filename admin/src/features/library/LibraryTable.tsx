@@ -1,10 +1,9 @@
-import { Typography } from '@mui/material';
 import type { AdminRecord } from '@stillpond/contract/routes/admin/resource';
 import type { ReactElement, ReactNode } from 'react';
 import { DataTable, type SortPayload } from 'react-admin';
 
+import { TimeAgo } from '../../components/list/TimeAgo';
 import { PublishBadge } from '../../components/PublishBadge';
-import { formatTimeAgo } from '../../utils/format';
 
 export const RECENTLY_CHANGED_FIRST: SortPayload = { field: 'updatedAt', order: 'DESC' };
 
@@ -18,11 +17,7 @@ export function LibraryTable({ children }: { children: ReactNode }): ReactElemen
         source="updatedAt"
         label="Changed"
         sortByOrder="DESC"
-        render={({ updatedAt }) => (
-          <Typography variant="caption" color="textSecondary" noWrap>
-            {formatTimeAgo(updatedAt)}
-          </Typography>
-        )}
+        render={({ updatedAt }) => <TimeAgo instant={updatedAt} />}
       />
     </DataTable>
   );

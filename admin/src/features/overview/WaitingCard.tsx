@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
 
 import { Badge } from '../../components/Badge';
+import { TimeAgo } from '../../components/list/TimeAgo';
 import { LoadingState } from '../../components/LoadingState';
 import { RetryState } from '../../components/RetryState';
 import { SectionCard } from '../../components/SectionCard';
-import { formatTimeAgo } from '../../utils/format';
 import { useWaitingMessages, useWaitingReports } from '../community/waitingSources';
 import { useWaitingDrafts } from './useWaitingDrafts';
 import type { WaitingItem, WaitingSource } from './waitingItems';
@@ -70,9 +70,7 @@ function WaitingTable({ items }: { items: WaitingItem[] }): ReactElement {
             </TableCell>
             <TableCell sx={{ overflowWrap: 'anywhere' }}>{text}</TableCell>
             <TableCell>
-              <Typography variant="caption" color="textSecondary" noWrap>
-                {formatTimeAgo(since)}
-              </Typography>
+              <TimeAgo instant={since} />
             </TableCell>
             <TableCell>
               <Link

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { parseScript, ScriptSyntaxError } from '../../audio/script';
 import { idSchema, markdownSchema } from '../../fields';
 import { trackSchema } from '../../records/content';
+import { getExcerpt } from '../../rules/excerpt';
 import { publishingFilterShape, publishingInputShape, publishingRecordShape } from './publishing';
 import { adminRecordSchema, defineAdminResource } from './resource';
 
@@ -12,7 +13,7 @@ export const scriptSchema = markdownSchema.superRefine((script, context) => {
   } catch (error) {
     if (!(error instanceof ScriptSyntaxError)) throw error;
     context.addIssue(
-      `Please check line ${error.lineNumber}. Write [pause 20], [pause 1:30] or [bell] on a line of its own.`,
+      `Please check line ${error.lineNumber}: “${getExcerpt(error.line)}”. Write [pause 20], [pause 1:30] or [bell] on a line of its own.`,
     );
   }
 });

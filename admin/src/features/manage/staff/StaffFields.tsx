@@ -15,7 +15,7 @@ export function StaffFields(): ReactElement {
   return (
     <>
       <FieldRow>
-        <TextInput source="name" label="Name" helperText="Shown on their community posts." />
+        <TextInput source="name" label="Name" helperText="Shown on their posts and answers." />
         <TextInput source="email" label="E-mail" type="email" autoComplete="off" />
       </FieldRow>
       <div>

@@ -1,6 +1,5 @@
 import { type StaffRecord, staffRoutes } from '@stillpond/contract/routes/admin/staff';
 import type { ReactElement } from 'react';
-import { useNotify } from 'react-admin';
 
 import { useRouteMutation } from '../../../api/routeHooks';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
@@ -13,19 +12,17 @@ interface StaffDialogProps {
 }
 
 export function InviteDialog({ onClose }: Pick<StaffDialogProps, 'onClose'>): ReactElement {
-  const notify = useNotify();
-  const { mutateAsync: createStaff } = useRouteMutation(staffRoutes.create);
+  const { mutateAsync: createStaff } = useRouteMutation(
+    staffRoutes.create,
+    'The invitation is on its way.',
+  );
   return (
     <FormDialog
       title="Invite a colleague"
       submitLabel="Send the invitation"
       schema={staffRoutes.create.body}
       defaultValues={{ role: 'facilitator' }}
-      onSubmit={async (body) => {
-        await createStaff({ body });
-        notify('The invitation is on its way.');
-        onClose();
-      }}
+      onSubmit={(body) => createStaff({ body }).then(onClose)}
       onClose={onClose}
     >
       <StaffFields />
@@ -34,17 +31,15 @@ export function InviteDialog({ onClose }: Pick<StaffDialogProps, 'onClose'>): Re
 }
 
 export function ResendDialog({ staff, onClose }: StaffDialogProps): ReactElement {
-  const notify = useNotify();
-  const { mutateAsync: resendInvitation } = useRouteMutation(staffRoutes.resendInvitation);
+  const { mutateAsync: resendInvitation } = useRouteMutation(
+    staffRoutes.resendInvitation,
+    'The invitation is on its way.',
+  );
   return (
     <ConfirmDialog
       title="Send the invitation again?"
       confirmLabel="Send it"
-      onConfirm={async () => {
-        await resendInvitation({ params: { id: staff.id } });
-        notify('The invitation is on its way.');
-        onClose();
-      }}
+      onConfirm={() => resendInvitation({ params: { id: staff.id } }).then(onClose)}
       onClose={onClose}
     >
       It will go to {staff.email}, with a link that works for seven days.
@@ -53,18 +48,13 @@ export function ResendDialog({ staff, onClose }: StaffDialogProps): ReactElement
 }
 
 export function RemoveDialog({ staff, onClose }: StaffDialogProps): ReactElement {
-  const notify = useNotify();
-  const { mutateAsync: removeStaff } = useRouteMutation(staffRoutes.remove);
+  const { mutateAsync: removeStaff } = useRouteMutation(staffRoutes.remove, 'Removed.');
   return (
     <ConfirmDialog
       title={`Remove ${staff.name}?`}
       confirmLabel="Remove"
       isDestructive
-      onConfirm={async () => {
-        await removeStaff({ params: { id: staff.id } });
-        notify('Removed.');
-        onClose();
-      }}
+      onConfirm={() => removeStaff({ params: { id: staff.id } }).then(onClose)}
       onClose={onClose}
     >
       They will lose access to the console straight away. Everything that they made stays.

@@ -1,7 +1,6 @@
 import { type ButtonProps, Typography } from '@mui/material';
 import { type AdminCode, codeRoutes } from '@stillpond/contract/routes/admin/codes';
 import type { ReactElement } from 'react';
-import { useNotify } from 'react-admin';
 
 import { useRouteMutation, useRouteQuery } from '../../../api/routeHooks';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
@@ -20,8 +19,10 @@ export function RevokeCodeButton({
   code,
   ...buttonProps
 }: { code: AdminCode } & Pick<ButtonProps, 'size' | 'variant'>): ReactElement {
-  const notify = useNotify();
-  const { mutateAsync: updateCode } = useRouteMutation(codeRoutes.update);
+  const { mutateAsync: updateCode } = useRouteMutation(
+    codeRoutes.update,
+    code.active ? 'Revoked.' : 'Restored.',
+  );
   const CodeDialog = code.active ? RevokeDialog : RestoreDialog;
   return (
     <DialogButton
@@ -30,11 +31,9 @@ export function RevokeCodeButton({
       renderDialog={(close) => (
         <CodeDialog
           code={code}
-          onConfirm={async () => {
-            await updateCode({ params: { id: code.id }, body: { active: !code.active } });
-            notify(code.active ? 'Revoked.' : 'Restored.');
-            close();
-          }}
+          onConfirm={() =>
+            updateCode({ params: { id: code.id }, body: { active: !code.active } }).then(close)
+          }
           onClose={close}
         />
       )}
