@@ -34,6 +34,8 @@ test('settings, staff and the change log', async ({ emptyBackend: server, openPa
   await checkDialog(page, 'staff-invite', 'Invite a colleague', 'Send the invitation');
   await checkDialog(page, 'staff-invite-again', 'Invite again: Tom Reed', 'seven days');
   await checkDialog(page, 'staff-remove', 'Remove Tom Reed', 'lose access');
+  await page.getByRole('link', { name: COLLEAGUE.name }).click();
+  await checkPage(page, 'staff-edit', 'Nobody can read a journal');
   await checkRoute(page, 'change-log', '/audit', 'Crisis lines');
 });
 
@@ -44,6 +46,9 @@ test('signing in', async ({ emptyBackend: server, openConsole }) => {
 
   await checkPage(page, 'login', 'Welcome back');
   await checkRoute(page, 'password-forgotten', '/password', 'Send the link');
+  await page.getByLabel('E-mail').fill('heron@example.org');
+  await page.keyboard.press('Enter');
+  await checkPage(page, 'password-sent', 'Check your e-mail');
   await checkRoute(page, 'password-choose', `/password/${token}/choose`, 'Welcome, Tom Reed');
   await checkRoute(page, 'password-expired', '/password/unknown/choose', 'This link has expired');
 });

@@ -10,6 +10,11 @@ test('the inbox, reports and threads', async ({ emptyBackend: server, openConsol
   await checkRoute(page, 'inbox', '/inbox', 'Quiet Otter');
   await page.getByRole('link', { name: 'suddenly tearful' }).click();
   await checkPage(page, 'message', 'Your answer');
+  await page.getByLabel('Your answer').fill('Yes, it is common. Go gently.');
+  await pressButton(page, 'Send the answer');
+  await page.getByRole('tab', { name: 'Answered' }).click();
+  await page.getByRole('link', { name: 'suddenly tearful' }).click();
+  await checkPage(page, 'message-answered', 'Change the answer');
 
   await checkRoute(page, 'reports', '/reports', 'Spam or selling');
   await checkDialog(page, 'post-remove', 'Remove', 'erased for everyone');

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { expectAccessible } from '../../rig/accessibility';
+import { pressButton } from '../../rig/controls';
 import { test } from '../../rig/fixtures';
 import { checkScreen } from '../../rig/screens';
 import { checkPage, checkRoute } from './checks';
@@ -28,6 +30,12 @@ test('an empty console', async ({ emptyBackend: server, openConsole }) => {
   for (const [resource, title] of Object.entries(EMPTY_LIST_TITLES)) {
     await checkRoute(page, `${resource}-empty`, `/${resource}`, title);
   }
+  await checkRoute(page, 'no-matches', '/tracks?filter={"q":"heron"}', 'Nothing matches');
+  await checkRoute(page, 'code-new', '/codes/create', 'This needs a course');
+
+  await page.setViewportSize({ width: 768, height: 800 });
+  await pressButton(page, 'Menu');
+  await expectAccessible(page);
 });
 
 test('loading and failures', async ({ emptyBackend: server, openConsole }) => {
@@ -39,6 +47,10 @@ test('loading and failures', async ({ emptyBackend: server, openConsole }) => {
 
   await page.route('**/admin/api/tracks?*', (route) => route.abort());
   await checkRoute(page, 'list-failed', '/tracks', 'Try again');
+
+  await page.route('**/admin/api/groups?*', (route) => route.abort());
+  await page.goto('/admin/');
+  await checkPage(page, 'overview-failed', 'Try again');
 
   await page.route('**/admin/api/blog?*', () => undefined);
   await page.goto('/admin/#/blog');
