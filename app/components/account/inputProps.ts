@@ -29,3 +29,9 @@ export const MAILED_CODE_INPUT = {
   autoComplete: 'one-time-code',
   inputMode: 'numeric',
 } satisfies Partial<TextFieldProps>;
+
+/** For a field whose Enter key focuses the next one, with the keyboard staying open. */
+export const NEXT_KEY_INPUT = {
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+} satisfies Partial<TextFieldProps>;

@@ -1,6 +1,5 @@
 import { getCurrentCourse } from '@stillpond/app/stores/currentCourse';
 import { noteStore } from '@stillpond/app/stores/recordStores';
-import { syncRecords } from '@stillpond/app/stores/syncStore';
 import { accountRoutes } from '@stillpond/contract/routes/accounts';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -177,5 +176,16 @@ describe('Account', () => {
 
     expect(screen.getByText(/^1 entry is only on this phone/)).toBeOnTheScreen();
     expect(getMember()).not.toBeNull();
+  });
+
+  test('warns that signing out discards an unsent message', async () => {
+    const app = await openAccount();
+    await app.navigate('Contact');
+    await typeText('Your message', 'Half a question');
+    await pressLastControl('Back');
+
+    await pressLastControl('Sign out');
+
+    expect(screen.getByText(/not sent will be discarded/)).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import { checkBackup, signOut } from '@stillpond/app/stores/membership';
+import { checkBackup, deleteAccount, signOut } from '@stillpond/app/stores/membership';
 import {
   noteStore,
   openDrafts,
@@ -12,6 +12,7 @@ import { waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { createMember } from '../../fakeServer/fixtures';
+import { FAKE_PASSWORD } from '../../fakeServer/handlers/accounts';
 import { createNoteInput, createSurveyInput } from '../../fakeServer/personalRecords';
 import { resetStores } from '../rig/stores';
 import { installTestPhone, signInTestPhone, type TestPhone } from '../rig/testPhone';
@@ -150,6 +151,19 @@ describe('signing out', () => {
       expect(await listNoteTexts()).toEqual(["Ada's note"]);
     }
   });
+});
+
+test('deleting the account keeps the journal, at whichever write the app is killed', async () => {
+  for (let writeCount = 0, wasKilled = true; wasKilled; writeCount += 1) {
+    await startFreshPhone();
+    await signInTestPhone(phone, phone.server.accounts.addMember(ada));
+    await saveNote("Ada's note");
+
+    wasKilled = await killAppAfterWrites(writeCount, () => deleteAccount(FAKE_PASSWORD, true));
+
+    expect(await listNoteTexts()).toEqual(["Ada's note"]);
+  }
+  expect(useSessionStore.getState().member).toBeNull();
 });
 
 describe('an expired sign-in', () => {

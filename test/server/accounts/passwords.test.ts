@@ -5,6 +5,7 @@ import { accountRoutes } from '@stillpond/contract/routes/accounts';
 import { describe, expect, test } from 'vitest';
 
 import { registerMember, takeMailedCode } from '../rig/accounts';
+import { joinAsGuest } from '../rig/callers';
 import type { TestClient } from '../rig/client';
 import { setUpServer } from '../rig/setUpServer';
 
@@ -62,17 +63,42 @@ describe('signing in', () => {
     expect(status).toBe(200);
   });
 
-  test('works after the access code is revoked', async () => {
+  async function registerUnderRevokedCode() {
     const accessCode = await factory.createCode();
     const member = await registerMember(server, {}, accessCode);
-
     await db
       .updateTable('accessCodes')
       .set({ active: false })
       .where('id', '=', accessCode.id)
       .execute();
+    return member;
+  }
 
-    expect((await logIn(member)).status).toBe(200);
+  test('works after the access code is revoked, and does not restore access', async () => {
+    const member = await registerUnderRevokedCode();
+
+    const { status, body } = await logIn(member, member.installId);
+
+    expect([status, await getStatus(stranger.withToken(body.token))]).toEqual([200, 403]);
+  });
+
+  test('replaces a revoked code with the one that the phone has joined', async () => {
+    const member = await registerUnderRevokedCode();
+    const newCode = await factory.createCode();
+    const { installId } = await joinAsGuest(server, newCode);
+
+    const { body } = await logIn(member, installId);
+
+    expect(body.codeUsed).toBe(newCode.code);
+    expect(await getStatus(stranger.withToken(body.token))).toBe(200);
+  });
+
+  test("keeps an active code on someone else's phone", async () => {
+    const ownCode = await factory.createCode();
+    const member = await registerMember(server, {}, ownCode);
+    const { installId } = await joinAsGuest(server);
+
+    expect((await logIn(member, installId)).body.codeUsed).toBe(ownCode.code);
   });
 });
 

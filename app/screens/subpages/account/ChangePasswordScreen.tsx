@@ -4,7 +4,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CURRENT_PASSWORD_INPUT, NEW_PASSWORD_INPUT } from '../../../components/account/inputProps';
+import {
+  CURRENT_PASSWORD_INPUT,
+  NEW_PASSWORD_INPUT,
+  NEXT_KEY_INPUT,
+} from '../../../components/account/inputProps';
 import { SubmitButton } from '../../../components/account/SubmitButton';
 import { TextLink } from '../../../components/common/buttons/TextLink';
 import { FormTextField } from '../../../components/common/fields/FormTextField';
@@ -39,8 +43,7 @@ export function ChangePasswordScreen({
           control={form.control}
           name="currentPassword"
           label={t('fields.currentPassword')}
-          enterKeyHint="next"
-          submitBehavior="submit"
+          {...NEXT_KEY_INPUT}
           onSubmitEditing={() => form.setFocus('password')}
         />
         <FormTextField

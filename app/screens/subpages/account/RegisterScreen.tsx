@@ -9,6 +9,7 @@ import {
   DISPLAY_NAME_INPUT,
   EMAIL_INPUT,
   NEW_PASSWORD_INPUT,
+  NEXT_KEY_INPUT,
 } from '../../../components/account/inputProps';
 import { MailedCodePage } from '../../../components/account/MailedCodePage';
 import { NotesBackupSwitch } from '../../../components/account/NotesBackupSwitch';
@@ -64,8 +65,7 @@ export function RegisterScreen({ navigation }: RootScreenProps<'Register'>): Rea
           name="displayName"
           label={t('fields.displayName')}
           hint={t('fields.displayNameHint')}
-          enterKeyHint="next"
-          submitBehavior="submit"
+          {...NEXT_KEY_INPUT}
           onSubmitEditing={() => form.setFocus('email')}
         />
         <FormTextField
@@ -74,8 +74,7 @@ export function RegisterScreen({ navigation }: RootScreenProps<'Register'>): Rea
           name="email"
           label={t('fields.email')}
           hint={t('fields.emailHint')}
-          enterKeyHint="next"
-          submitBehavior="submit"
+          {...NEXT_KEY_INPUT}
           onSubmitEditing={() => form.setFocus('password')}
         />
         <FormTextField

@@ -5,7 +5,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AccountIntroduction } from '../../../components/account/AccountIntroduction';
-import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT } from '../../../components/account/inputProps';
+import {
+  CURRENT_PASSWORD_INPUT,
+  EMAIL_INPUT,
+  NEXT_KEY_INPUT,
+} from '../../../components/account/inputProps';
 import { MailedCodePage } from '../../../components/account/MailedCodePage';
 import { NotesBackupSwitch } from '../../../components/account/NotesBackupSwitch';
 import { SubmitButton } from '../../../components/account/SubmitButton';
@@ -85,8 +89,7 @@ export function SignInScreen(): ReactElement {
           control={form.control}
           name="email"
           label={t('fields.email')}
-          enterKeyHint="next"
-          submitBehavior="submit"
+          {...NEXT_KEY_INPUT}
           onSubmitEditing={() => form.setFocus('password')}
         />
         <FormTextField
