@@ -2,7 +2,7 @@ import type { ReportReason } from '@stillpond/contract/records/community';
 import type { ContactCategory } from '@stillpond/contract/records/contact';
 
 export const SAMPLE_AUTHORS = ['Quiet Otter', 'Willow', 'Late Robin', 'Moss'] as const;
-export type SampleAuthor = (typeof SAMPLE_AUTHORS)[number];
+type SampleAuthor = (typeof SAMPLE_AUTHORS)[number];
 
 export interface SamplePost {
   author: SampleAuthor | 'facilitator' | 'formerMember';

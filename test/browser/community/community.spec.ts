@@ -46,6 +46,23 @@ test('a held reply is restored, answered and its author suspended, all live on t
   await expect(getVisibleText(phone, 'Your access is paused')).toBeVisible();
 });
 
+test('a reply to a long thread is scrolled into view', async ({ backend, openMemberPhone }) => {
+  const thread = await backend.factory.createThread({ title: makeUnique('A long thread') });
+  for (let index = 0; index < 40; index += 1) {
+    await backend.factory.createReply(thread, {
+      authorId: thread.authorId,
+      body: 'Me too. '.repeat(index + 1),
+    });
+  }
+  const phone = await openMemberPhone();
+  await openThread(phone, thread.title);
+  await expect(phone.getByRole('heading', { name: '40 replies' })).toBeVisible();
+
+  await sendReply(phone, 'The last word');
+
+  await expect(phone.getByRole('button', { name: 'Options for your post' })).toBeInViewport();
+});
+
 test('a post can be reported by keyboard alone, and the focus then returns to it', async ({
   backend,
   openMemberPhone,

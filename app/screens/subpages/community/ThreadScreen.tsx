@@ -13,7 +13,14 @@ import { ReplyComposer } from '../../../components/community/thread/ReplyCompose
 import { ThreadView } from '../../../components/community/thread/ThreadView';
 import { useLiveThread } from '../../../hooks/community/useLiveThread';
 import { usePostSheet } from '../../../hooks/community/usePostSheet';
+import { runInBackground } from '../../../services/crashService';
 import type { RootScreenProps } from '../../../types/navigation/root';
+
+/** Scrolls twice, because the first offset rests on estimated row heights. */
+async function scrollToRow(list: FlashListRef<Post>, index: number): Promise<void> {
+  await list.scrollToIndex({ index, animated: false });
+  await list.scrollToIndex({ index, animated: false });
+}
 
 export function ThreadScreen({ route, navigation }: RootScreenProps<'Thread'>): ReactElement {
   const { t } = useTranslation('community');
@@ -25,10 +32,11 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<'Thread'>): 
   const [sentReplyId, setSentReplyId] = useState<string | null>(null);
 
   useEffect(() => {
-    if (sentReplyId !== null) {
-      listRef.current?.scrollToEnd();
+    const index = store.getState().replies.findIndex(({ id }) => id === sentReplyId);
+    if (listRef.current && index >= 0) {
+      runInBackground(scrollToRow(listRef.current, index), 'scrollToRow');
     }
-  }, [sentReplyId]);
+  }, [store, sentReplyId]);
 
   function showSentReply(reply: Reply): void {
     store.applyEvent({ type: 'replySaved', reply });
