@@ -6,6 +6,7 @@ import { hashPassword } from '@stillpond/server/platform/auth/passwords';
 import { TEST_PASSWORD } from '../../server/rig/accounts';
 import { signInOnPhone } from '../rig/accounts';
 import type { Backend } from '../rig/backend';
+import { getVisibleText, pressButton } from '../rig/controls';
 import { expect, test as baseTest } from '../rig/fixtures';
 import { openTab } from '../rig/phone';
 
@@ -41,15 +42,6 @@ export const test = baseTest.extend<Fixtures>({
 /** Tests share a backend, and with it a feed and an inbox. */
 export function makeUnique(text: string) {
   return `${text} ${randomUUID().slice(0, 6)}`;
-}
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Screens below the open one stay in the document, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
 export async function openMoreRow(phone: Page, name: RegExp) {

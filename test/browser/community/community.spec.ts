@@ -1,12 +1,11 @@
+import { getVisibleText, pressButton } from '../rig/controls';
 import { expect } from '../rig/fixtures';
 import {
   answerMessage,
-  getVisibleText,
   makeUnique,
   openMoreRow,
   openThread,
   postThread,
-  pressButton,
   reportThread,
   sendMessage,
   sendReply,

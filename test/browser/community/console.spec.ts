@@ -1,8 +1,9 @@
 import { inboxRoutes } from '@stillpond/contract/routes/admin/inbox';
 
 import { signInAsStaff } from '../../server/rig/callers';
+import { pressButton } from '../rig/controls';
 import { expect } from '../rig/fixtures';
-import { makeUnique, pressButton, test } from './actions';
+import { makeUnique, test } from './actions';
 
 test('a facilitator starts, pins, edits and removes a thread', async ({ consolePage: page }) => {
   const title = makeUnique('Welcome');
