@@ -6,7 +6,7 @@ import type { RecordScope } from '../services/records/recordScope';
 import { syncCollections } from '../services/sync/syncCollections';
 import { sessionCredentials } from './credentials';
 import { listSyncedCollections } from './notesBackupStore';
-import { adoptGuestRecords, getRecordScope } from './records/recordScopeStore';
+import { transferGuestRecords, getRecordScope } from './records/recordScopeStore';
 import { useSessionStore } from './sessionStore';
 
 interface SyncState {
@@ -33,7 +33,7 @@ function updateState(scope: RecordScope, changes: Partial<SyncState>): void {
 
 export async function updatePendingCount(): Promise<void> {
   const scope = getRecordScope();
-  await adoptGuestRecords();
+  await transferGuestRecords();
   const counts = await Promise.all(
     listSyncedCollections().map((name) => scope.replicas[name].countPending()),
   );

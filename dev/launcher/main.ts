@@ -20,7 +20,7 @@ const watchers = new Watchers((tool) => {
   stopWithError(new OperatorError(`${tool} stopped unexpectedly: its output above says why.`));
 });
 
-async function launch(): Promise<void> {
+async function launchDevServers(): Promise<void> {
   const { values: flags } = parseArgs({
     options: { reset: { type: 'boolean' }, 'no-app': { type: 'boolean' } },
   });
@@ -64,4 +64,4 @@ function stopWithError(error: unknown): void {
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, () => void watchers.stop().then(() => process.exit(0)));
 }
-launch().catch(stopWithError);
+launchDevServers().catch(stopWithError);

@@ -7,7 +7,7 @@ import { reportError } from '../../services/crashService';
 import type { Draft } from '../../types/journal';
 import { createTaskQueue } from '../../utils/taskQueue';
 import {
-  adoptGuestRecords,
+  transferGuestRecords,
   getRecordScope,
   subscribeToOwnerChange,
 } from '../records/recordScopeStore';
@@ -51,7 +51,9 @@ export function createDraftStore<Values>(valuesSchema: z.ZodType<Values>): Draft
   async function loadDrafts(): Promise<readonly Draft<Values>[]> {
     while (!store.getState().isLoaded) {
       const scope = getRecordScope();
-      await adoptGuestRecords().catch((error: unknown) => reportError(error, 'adoptGuestRecords'));
+      await transferGuestRecords().catch((error: unknown) =>
+        reportError(error, 'transferGuestRecords'),
+      );
       const drafts = await scope.openDrafts(draftSchema).readAll();
       // After a sign-in or sign-out during the read, the loop reads the new person's drafts.
       if (scope === getRecordScope()) {

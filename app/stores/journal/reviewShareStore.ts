@@ -15,7 +15,7 @@ import {
 import { createTaskQueue } from '../../utils/taskQueue';
 import { getCurrentCourse } from '../currentCourse';
 import { useNetworkStore } from '../networkStore';
-import { adoptGuestRecords, getRecordScope } from '../records/recordScopeStore';
+import { transferGuestRecords, getRecordScope } from '../records/recordScopeStore';
 import { profileStore } from '../recordStores';
 import { useSessionStore } from '../sessionStore';
 
@@ -68,7 +68,7 @@ function listCandidateIds(): Set<string> {
 
 /** Reads the replica and not `surveyStore`, because a deleted review must be withdrawn too. */
 async function sendDueRequests(): Promise<void> {
-  await adoptGuestRecords();
+  await transferGuestRecords();
   await profileStore.load();
   const scope = getRecordScope();
   for (const id of listCandidateIds()) {

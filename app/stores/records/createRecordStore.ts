@@ -17,7 +17,7 @@ import {
 import type { Replica } from '../../services/records/replica';
 import type { LoadStatus, RecordInput, RecordSnapshot, SaveOptions } from '../../types/records';
 import type { Unsubscribe } from '../../types/subscription';
-import { adoptGuestRecords, getRecordScope, subscribeToOwnerChange } from './recordScopeStore';
+import { transferGuestRecords, getRecordScope, subscribeToOwnerChange } from './recordScopeStore';
 import { createRecordSnapshot } from './recordSnapshot';
 
 interface RecordState<Content> extends RecordSnapshot<Content> {
@@ -41,7 +41,9 @@ export interface RecordStore<Content> extends Omit<StoreApi<RecordState<Content>
 async function readAfterAdoption<Content extends PersonalRecord>(
   replica: Replica<Content>,
 ): Promise<Synced<Content>[]> {
-  await adoptGuestRecords().catch((error: unknown) => reportError(error, 'adoptGuestRecords'));
+  await transferGuestRecords().catch((error: unknown) =>
+    reportError(error, 'transferGuestRecords'),
+  );
   return replica.readAll();
 }
 

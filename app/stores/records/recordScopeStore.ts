@@ -45,7 +45,7 @@ export function subscribeToOwnerChange(listener: () => void): Unsubscribe {
 }
 
 /** Moves the guest's records to the member. Runs at every launch too, to finish a move cut short. */
-export function adoptGuestRecords(): Promise<void> {
+export function transferGuestRecords(): Promise<void> {
   const { generation } = useSessionStore.getState();
   const scope = getRecordScope();
   const guestScope = openRecordScope(null);
@@ -74,7 +74,7 @@ export async function convertMemberToGuest(scope: RecordScope): Promise<void> {
     });
   } catch (error) {
     recordScopeStore.setState({ adoptedGeneration: null });
-    await adoptGuestRecords();
+    await transferGuestRecords();
     throw error;
   }
 }

@@ -1,25 +1,25 @@
 import { expect, test } from 'vitest';
 
-import { decrypt, deriveKey, encrypt, generateKey } from './encryption';
+import { decryptBytes, deriveKey, encryptBytes, generateKey } from './encryption';
 
 const key = generateKey();
 
 test('decrypts what it encrypted', () => {
-  expect(decrypt(key, encrypt(key, '静 and calm', 'note 1'), 'note 1').toString()).toBe(
+  expect(decryptBytes(key, encryptBytes(key, '静 and calm', 'note 1'), 'note 1').toString()).toBe(
     '静 and calm',
   );
 });
 
 test('encrypts the same text differently each time', () => {
-  expect(encrypt(key, 'text')).not.toEqual(encrypt(key, 'text'));
+  expect(encryptBytes(key, 'text')).not.toEqual(encryptBytes(key, 'text'));
 });
 
 test('refuses another key', () => {
-  expect(() => decrypt(generateKey(), encrypt(key, 'text'))).toThrow();
+  expect(() => decryptBytes(generateKey(), encryptBytes(key, 'text'))).toThrow();
 });
 
 test('refuses other associated data', () => {
-  expect(() => decrypt(key, encrypt(key, 'text', 'note 1'), 'note 2')).toThrow();
+  expect(() => decryptBytes(key, encryptBytes(key, 'text', 'note 1'), 'note 2')).toThrow();
 });
 
 test('derives a different key for each purpose', () => {

@@ -14,15 +14,15 @@ export function deriveKey(secretKey: string, purpose: string): Buffer {
   return Buffer.from(hkdfSync('sha256', secretKey, '', purpose, KEY_BYTES));
 }
 
-/** Returns nonce, ciphertext and tag. `decrypt` needs the same `associatedData`. */
-export function encrypt(key: Buffer, plaintext: Buffer | string, associatedData = ''): Buffer {
+/** Returns nonce, ciphertext and tag. `decryptBytes` needs the same `associatedData`. */
+export function encryptBytes(key: Buffer, plaintext: Buffer | string, associatedData = ''): Buffer {
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv(ALGORITHM, key, nonce).setAAD(Buffer.from(associatedData));
   return Buffer.concat([nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
 }
 
 /** @throws Error if `key` or `associatedData` is wrong, or `encrypted` has been altered. */
-export function decrypt(key: Buffer, encrypted: Buffer, associatedData = ''): Buffer {
+export function decryptBytes(key: Buffer, encrypted: Buffer, associatedData = ''): Buffer {
   const nonce = encrypted.subarray(0, NONCE_BYTES);
   const decipher = createDecipheriv(ALGORITHM, key, nonce, { authTagLength: TAG_BYTES })
     .setAAD(Buffer.from(associatedData))

@@ -14,7 +14,7 @@ const { stranger } = server;
 
 const requestCode = (email: string, purpose = 'signIn') =>
   stranger.send(accountRoutes.requestCode, { body: { email, purpose } });
-const verify = (body: object) => stranger.send(accountRoutes.verify, { body });
+const verifyCode = (body: object) => stranger.send(accountRoutes.verify, { body });
 const getWrongCode = (code: string) => (code === '000000' ? '111111' : '000000');
 
 async function receiveCode(email?: string, purpose?: string) {
@@ -26,7 +26,7 @@ async function receiveCode(email?: string, purpose?: string) {
 async function guessFiveTimes({ challengeId, code }: { challengeId: string; code: string }) {
   const responses = [];
   for (let count = 0; count < 5; count += 1) {
-    responses.push((await verify({ challengeId, code: getWrongCode(code) })).body);
+    responses.push((await verifyCode({ challengeId, code: getWrongCode(code) })).body);
   }
   return responses;
 }
@@ -35,7 +35,10 @@ test('a code signs its member in, however it is spaced', async () => {
   const member = await signInAsMember(server);
   const { challengeId, code } = await receiveCode(member.email);
 
-  const { body } = await verify({ challengeId, code: ` ${code.slice(0, 3)} ${code.slice(3)}\n` });
+  const { body } = await verifyCode({
+    challengeId,
+    code: ` ${code.slice(0, 3)} ${code.slice(3)}\n`,
+  });
 
   expect(body.member.id).toBe(member.id);
 });
@@ -43,7 +46,7 @@ test('a code signs its member in, however it is spaced', async () => {
 test('a code works once, even when sent twice at the same time', async () => {
   const answer = await receiveCode();
 
-  const responses = await Promise.all([verify(answer), verify(answer)]);
+  const responses = await Promise.all([verifyCode(answer), verifyCode(answer)]);
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 422]);
 });
@@ -53,7 +56,7 @@ test('a code expires after fifteen minutes', async () => {
 
   server.clock.advance(15 * MINUTE_MS);
 
-  expect((await verify(answer)).errorCode).toBe('invalid_challenge');
+  expect((await verifyCode(answer)).errorCode).toBe('invalid_challenge');
 });
 
 test('five wrong guesses end a code', async () => {
@@ -61,20 +64,20 @@ test('five wrong guesses end a code', async () => {
 
   await guessFiveTimes(answer);
 
-  expect((await verify(answer)).errorCode).toBe('invalid_challenge');
+  expect((await verifyCode(answer)).errorCode).toBe('invalid_challenge');
 });
 
 test('asking for new codes does not give unlimited guesses', async () => {
   const { email } = await signInAsMember(server);
   for (let count = 0; count < 6; count += 1) await guessFiveTimes(await receiveCode(email));
 
-  expect((await verify(await receiveCode(email))).errorCode).toBe('rate_limited');
+  expect((await verifyCode(await receiveCode(email))).errorCode).toBe('rate_limited');
 });
 
 test('a code for a reset does not sign in', async () => {
   const answer = await receiveCode(undefined, 'resetPassword');
 
-  expect((await verify(answer)).errorCode).toBe('invalid_challenge');
+  expect((await verifyCode(answer)).errorCode).toBe('invalid_challenge');
 });
 
 test('a code is not readable in the database', async () => {

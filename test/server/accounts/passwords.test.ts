@@ -139,7 +139,7 @@ describe('resetting the password', () => {
       body: { email: member.email, purpose: 'resetPassword' },
     });
     const code = await takeMailedCode(server, member.email);
-    const reset = (password: string) =>
+    const submitReset = (password: string) =>
       stranger.send(accountRoutes.resetPassword, { body: { challengeId, code, password } });
     return { member, reset };
   }
@@ -147,7 +147,7 @@ describe('resetting the password', () => {
   test('replaces the old password', async () => {
     const { member, reset } = await startReset();
 
-    await reset(NEW_PASSWORD);
+    await submitReset(NEW_PASSWORD);
 
     expect((await logIn(member)).status).toBe(401);
     expect((await logIn({ ...member, password: NEW_PASSWORD })).status).toBe(200);
@@ -156,7 +156,7 @@ describe('resetting the password', () => {
   test('ends the other sign-ins, and tells the member by mail', async () => {
     const { member, reset } = await startReset();
 
-    await reset(NEW_PASSWORD);
+    await submitReset(NEW_PASSWORD);
 
     expect(await getStatus(member)).toBe(401);
     expect((await server.mailbox.takeMail(member.email)).subject).toContain('password was changed');
@@ -165,7 +165,7 @@ describe('resetting the password', () => {
   test('keeps the code usable after a weak password', async () => {
     const { reset } = await startReset();
 
-    expect((await reset('aaaaaaaa')).errorCode).toBe('weak_password');
-    expect((await reset(NEW_PASSWORD)).status).toBe(200);
+    expect((await submitReset('aaaaaaaa')).errorCode).toBe('weak_password');
+    expect((await submitReset(NEW_PASSWORD)).status).toBe(200);
   });
 });

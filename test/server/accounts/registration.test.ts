@@ -10,7 +10,7 @@ const server = await setUpServer();
 const { db, factory, stranger } = server;
 const guest = await joinAsGuest(server);
 
-function register(fields = {}) {
+function sendRegistration(fields = {}) {
   return guest.send(accountRoutes.register, { body: createRegistration(fields) });
 }
 
@@ -69,7 +69,7 @@ describe('an address that has an account', () => {
   test('gets the same response as a new one', async () => {
     const { email } = await signInAsMember(server);
 
-    const { status, body } = await register({ email });
+    const { status, body } = await sendRegistration({ email });
 
     expect({ status, body }).toEqual({ status: 200, body: { challengeId: expect.any(String) } });
   });
@@ -77,7 +77,7 @@ describe('an address that has an account', () => {
   test('is mailed a hint and no code, however it was typed', async () => {
     const { email } = await signInAsMember(server);
 
-    await register({ email: ` ${email.toUpperCase()} ` });
+    await sendRegistration({ email: ` ${email.toUpperCase()} ` });
 
     const mail = await server.mailbox.takeMail(email);
     expect(mail.subject).toBe('You already have a Stillpond account');
@@ -93,7 +93,7 @@ describe('passwords', () => {
     ['Password123!', 'too common'],
     ['kingfisher.blue@example.org', 'your address'],
   ])('%j is refused with a reason', async (password, reason) => {
-    const { body } = await register({ password, email: 'kingfisher.blue@example.org' });
+    const { body } = await sendRegistration({ password, email: 'kingfisher.blue@example.org' });
 
     expect(body.error).toMatchObject({
       code: 'weak_password',
@@ -106,7 +106,7 @@ describe('display names', () => {
   test('are unique whatever their case and Unicode form', async () => {
     await registerMember(server, { displayName: 'Zo\u00EB Finch' });
 
-    expect((await register({ displayName: 'ZOE\u0308 finch' })).errorCode).toBe(
+    expect((await sendRegistration({ displayName: 'ZOE\u0308 finch' })).errorCode).toBe(
       'display_name_taken',
     );
   });
@@ -124,7 +124,9 @@ describe('display names', () => {
   test.each(['Former member', '\u3164\u3164\u3164', 'wren@example.org', '\u202Erotatilicaf'])(
     'cannot be %j',
     async (displayName) => {
-      expect((await register({ displayName })).body.error.fields).toHaveProperty('displayName');
+      expect((await sendRegistration({ displayName })).body.error.fields).toHaveProperty(
+        'displayName',
+      );
     },
   );
 

@@ -44,20 +44,22 @@ function buildArbitrary(
   field: string,
   knownValues: KnownValues,
 ): fc.Arbitrary<unknown> {
-  const build = (child: JsonSchema, name = field) => buildArbitrary(child, name, knownValues);
+  const buildChild = (child: JsonSchema, name = field) => buildArbitrary(child, name, knownValues);
   const alternatives = schema.anyOf ?? schema.oneOf;
-  if (alternatives) return fc.oneof(...alternatives.map((alternative) => build(alternative)));
+  if (alternatives) return fc.oneof(...alternatives.map((alternative) => buildChild(alternative)));
   if ('const' in schema) return fc.constant(schema.const);
   if (schema.enum) return fc.constantFrom(...schema.enum);
 
   switch (schema.type) {
     case 'object': {
       const fields = Object.entries(schema.properties ?? {});
-      const shape = Object.fromEntries(fields.map(([name, child]) => [name, build(child, name)]));
+      const shape = Object.fromEntries(
+        fields.map(([name, child]) => [name, buildChild(child, name)]),
+      );
       return fc.record(shape, { requiredKeys: schema.required ?? [], noNullPrototype: true });
     }
     case 'array':
-      return fc.array(build(schema.items ?? {}), { minLength: schema.minItems, maxLength: 2 });
+      return fc.array(buildChild(schema.items ?? {}), { minLength: schema.minItems, maxLength: 2 });
     case 'integer':
     case 'number':
       return knownValues[field] ?? fc.constantFrom(schema.minimum ?? 1, schema.maximum ?? 1);

@@ -21,7 +21,7 @@ async function createSharingGroup() {
   const code = await server.factory.createCode({ groupId: id, courseIds: [courseId] });
   const key = { courseId, week: 1 };
 
-  async function share(client: TestClient, fields: Partial<SharedReview> = {}) {
+  async function shareReview(client: TestClient, fields: Partial<SharedReview> = {}) {
     const body = { ...key, daysPractised: 4, ease: 3, obstacles: [], ...fields };
     return (await client.call(reviewRoutes.share, { body })).status;
   }
@@ -30,16 +30,16 @@ async function createSharingGroup() {
   }
   async function addSharers(count: number, fields?: Partial<SharedReview>) {
     const guests = await addGuests(count);
-    await Promise.all(guests.map((guest) => share(guest, fields)));
+    await Promise.all(guests.map((guest) => shareReview(guest, fields)));
     return guests;
   }
-  async function withdraw(client: TestClient) {
+  async function withdrawReview(client: TestClient) {
     return (await client.call(reviewRoutes.withdraw, { body: key })).status;
   }
   async function getSummaries(staff: TestClient = teacher) {
     return (await staff.call(overviewRoutes.listWeekSummaries, { params: { id } })).items;
   }
-  return { id, code, share, addGuests, addSharers, withdraw, getSummaries };
+  return { id, code, shareReview, addGuests, addSharers, withdrawReview, getSummaries };
 }
 
 async function signInOnInstall(member: { id: string; codeId: string | null }, secret: string) {
@@ -98,22 +98,22 @@ test("a member's second phone replaces the share that they made as a guest", asy
   const member = await server.factory.createMember({ codeId: group.code.id });
   await signInOnInstall(member, guest!.installId);
   const secondPhone = await signInOnInstall(member, 'second phone');
-  expect(await group.share(secondPhone)).toBe('pending');
+  expect(await group.shareReview(secondPhone)).toBe('pending');
 });
 
 test('a share can be withdrawn after moving to another code', async () => {
   const group = await createSharingGroup();
   const member = await signInAsMember(server, { codeId: group.code.id });
-  await group.share(member);
+  await group.shareReview(member);
   await moveMemberToCode(server.db, member.id, (await server.factory.createCode()).id);
-  await group.withdraw(member);
+  await group.withdrawReview(member);
   expect(await listRows('pendingShares', group.id)).toEqual([]);
 });
 
 test('deleting an account withdraws its pending share', async () => {
   const group = await createSharingGroup();
   const member = await signInAsMember(server, { codeId: group.code.id });
-  await group.share(member);
+  await group.shareReview(member);
   await deleteMember(member);
   expect(await listRows('pendingShares', group.id)).toEqual([]);
 });
@@ -121,7 +121,7 @@ test('deleting an account withdraws its pending share', async () => {
 test('deleting an account changes no total, and its phone is not counted again', async () => {
   const group = await createSharingGroup();
   const member = await signInAsMember(server, { codeId: group.code.id });
-  await group.share(member, { daysPractised: 0 });
+  await group.shareReview(member, { daysPractised: 0 });
   await group.addSharers(4);
   const summaries = await group.getSummaries();
   await deleteMember(member);
@@ -132,14 +132,16 @@ test('deleting an account changes no total, and its phone is not counted again',
     { installId, codeId: group.code.id },
     server.clock.now(),
   );
-  expect(await group.share(server.stranger.withToken(token))).toBe('counted');
+  expect(await group.shareReview(server.stranger.withToken(token))).toBe('counted');
   expect(await group.getSummaries()).toEqual(summaries);
 });
 
 test('a review of another course is not stored', async () => {
   const group = await createSharingGroup();
   const { id: courseId } = await server.factory.createCourse();
-  expect(await group.share(await joinAsGuest(server, group.code), { courseId })).toBe('notShared');
+  expect(await group.shareReview(await joinAsGuest(server, group.code), { courseId })).toBe(
+    'notShared',
+  );
 });
 
 test('free text is refused as an obstacle', async () => {
@@ -166,7 +168,7 @@ test('under any edits and withdrawals, the view changes only by five new people'
 
     for (const { guestIndex, figures } of actions) {
       const guest = guests[guestIndex]!;
-      await (figures ? group.share(guest, figures) : group.withdraw(guest));
+      await (figures ? group.shareReview(guest, figures) : group.withdrawReview(guest));
       if (!figures) pendingDays.delete(guestIndex);
       else if (!countedDays.has(guestIndex)) pendingDays.set(guestIndex, figures.daysPractised);
 

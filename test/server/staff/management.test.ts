@@ -20,7 +20,7 @@ beforeEach(async () => {
   owner = await signInAsStaff(server, { passwordHash: PASSWORD_HASH });
 });
 
-async function invite(role: StaffRole = 'facilitator') {
+async function inviteStaff(role: StaffRole = 'facilitator') {
   const body = { name: 'Tom Reed', email: `${randomUUID()}@example.org`, role };
   const { id, email } = await owner.call(staffRoutes.create, { body });
   return { params: { id }, email, token: await takeLinkToken(server, email) };
@@ -28,7 +28,7 @@ async function invite(role: StaffRole = 'facilitator') {
 
 describe('an invitation', () => {
   test('signs its recipient in once they have chosen a password', async () => {
-    const { email, token } = await invite();
+    const { email, token } = await inviteStaff();
     const client = createSessionClient(server, await setPassword(server, token));
     expect(await client.call(sessionRoutes.getIdentity)).toMatchObject({
       email,
@@ -37,7 +37,7 @@ describe('an invitation', () => {
   });
 
   test('can be sent again after it has expired', async () => {
-    const { params, email, token } = await invite();
+    const { params, email, token } = await inviteStaff();
     server.clock.advance(7 * DAY_MS);
     await owner.call(staffRoutes.resendInvitation, { params });
     expect((await setPassword(server, token)).status).toBe(422);
@@ -45,7 +45,7 @@ describe('an invitation', () => {
   });
 
   test('moves to the corrected address when the first was mistyped', async () => {
-    const { params, token } = await invite();
+    const { params, token } = await inviteStaff();
     const email = 'corrected@example.org';
     await owner.call(staffRoutes.update, { params, body: { email } });
     expect((await setPassword(server, token)).status).toBe(422);
@@ -53,7 +53,7 @@ describe('an invitation', () => {
   });
 
   test('stops working when its account is removed', async () => {
-    const { params, token } = await invite();
+    const { params, token } = await inviteStaff();
     await owner.call(staffRoutes.remove, { params });
     expect((await setPassword(server, token)).errorCode).toBe('invalid_challenge');
   });
@@ -74,7 +74,7 @@ describe('the last owner', () => {
   }
 
   test('cannot be removed, even with another owner invited', async () => {
-    await invite('owner');
+    await inviteStaff('owner');
     const response = await owner.send(staffRoutes.remove, { params: { id: owner.id } });
     expect(response.errorCode).toBe('in_use');
   });

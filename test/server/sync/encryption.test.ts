@@ -21,7 +21,7 @@ const server = await setUpServer();
 const { db } = server;
 
 /** Returns the errors that the phone would hand to its crash reporter. */
-async function provokeErrors(phone: SyncPhone) {
+async function triggerErrors(phone: SyncPhone) {
   const errors: unknown[] = [];
   const collectError = (error: unknown) => errors.push(error);
   const headers = { 'content-type': 'application/json' };
@@ -47,7 +47,7 @@ test('a marker in a note reaches no log, crash report or database dump', async (
   await otherPhone.saveNote('note', `${MARKER} there`);
   await syncAll([phone, otherPhone]);
 
-  const errors = await provokeErrors(phone);
+  const errors = await triggerErrors(phone);
 
   expect(JSON.stringify(await listRecords(phone.member))).toContain(MARKER);
   expect([errors.length, server.logLines.join()]).toEqual([3, expect.stringContaining('failed')]);

@@ -32,10 +32,10 @@ export function ConfirmDialogHost({ paused = false }: { paused?: boolean }): Rea
   if (!options || paused) {
     return null;
   }
-  const cancel = (): void => resolveConfirmation(false);
+  const dismissDialog = (): void => resolveConfirmation(false);
   // Not animated, because iOS cannot dismiss a sheet while a dialog above it is fading out.
   return (
-    <Overlay label={options.title} visible animated={false} onClose={cancel}>
+    <Overlay label={options.title} visible animated={false} onClose={dismissDialog}>
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
@@ -54,7 +54,7 @@ export function ConfirmDialogHost({ paused = false }: { paused?: boolean }): Rea
           <Button
             variant="neutral"
             label={options.cancelLabel ?? t('actions.cancel')}
-            onPress={cancel}
+            onPress={dismissDialog}
           />
           <Button
             variant={options.destructive ? 'danger' : 'primary'}

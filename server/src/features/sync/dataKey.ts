@@ -1,16 +1,16 @@
 import type { Database } from '../../platform/database/database';
-import { decrypt, deriveKey, encrypt, generateKey } from '../../platform/encryption';
+import { decryptBytes, deriveKey, encryptBytes, generateKey } from '../../platform/encryption';
 import { OperatorError } from '../../platform/errors';
 
 const WRAPPING_PURPOSE = 'data key';
 
 function wrapKey(dataKey: Buffer, secretKey: string): Buffer {
-  return encrypt(deriveKey(secretKey, WRAPPING_PURPOSE), dataKey);
+  return encryptBytes(deriveKey(secretKey, WRAPPING_PURPOSE), dataKey);
 }
 
 function unwrapKey(wrappedKey: Buffer, secretKey: string): Buffer {
   try {
-    return decrypt(deriveKey(secretKey, WRAPPING_PURPOSE), wrappedKey);
+    return decryptBytes(deriveKey(secretKey, WRAPPING_PURPOSE), wrappedKey);
   } catch {
     throw new OperatorError(
       'SECRET_KEY is not the secret that protects this database. Set it to the one in use. ' +

@@ -2,7 +2,7 @@ import type { Instant } from '@stillpond/contract/fields';
 import type { PersonalRecord } from '@stillpond/contract/records/personal';
 import type { CollectionName, Synced, VersionVector } from '@stillpond/contract/records/synced';
 
-import { decrypt, encrypt } from '../../platform/encryption';
+import { decryptBytes, encryptBytes } from '../../platform/encryption';
 
 export interface MemberCollection {
   memberId: string;
@@ -31,7 +31,7 @@ export function encryptRecord(
   { versionVector, ...content }: Synced<PersonalRecord>,
 ): EncryptedUpload {
   const { id, updatedAt } = content;
-  const ciphertext = encrypt(dataKey, JSON.stringify(content), getAssociatedData(owner, id));
+  const ciphertext = encryptBytes(dataKey, JSON.stringify(content), getAssociatedData(owner, id));
   return { id, updatedAt, versionVector, ciphertext: ciphertext.toString('base64') };
 }
 
@@ -40,6 +40,10 @@ export function decryptRecord(
   owner: MemberCollection,
   { id, versionVector, ciphertext }: EncryptedRecord,
 ): unknown {
-  const json = decrypt(dataKey, Buffer.from(ciphertext, 'base64'), getAssociatedData(owner, id));
+  const json = decryptBytes(
+    dataKey,
+    Buffer.from(ciphertext, 'base64'),
+    getAssociatedData(owner, id),
+  );
   return { ...JSON.parse(json.toString()), versionVector };
 }

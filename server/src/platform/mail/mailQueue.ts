@@ -1,4 +1,4 @@
-import { decrypt, deriveKey, encrypt } from '../encryption';
+import { decryptBytes, deriveKey, encryptBytes } from '../encryption';
 import { enqueueJob, type Job } from '../jobs/jobs';
 import type { Server } from '../server';
 import type { Mail, Mailer } from './mailer';
@@ -18,7 +18,7 @@ export function queueMail(
   expiresAt?: Date,
 ): Promise<void> {
   const key = deriveKey(config.secretKey, KEY_PURPOSE);
-  const encryptedMail = encrypt(key, JSON.stringify(mail)).toString('base64');
+  const encryptedMail = encryptBytes(key, JSON.stringify(mail)).toString('base64');
   return enqueueJob(db, sendMailJob, { encryptedMail, expiresAtMs: expiresAt?.getTime() });
 }
 
@@ -26,7 +26,7 @@ export function registerMailDelivery({ jobs, clock, config }: Server, mailer: Ma
   const key = deriveKey(config.secretKey, KEY_PURPOSE);
   jobs.handle(sendMailJob, async ({ encryptedMail, expiresAtMs = Infinity }) => {
     if (clock.now().getTime() >= expiresAtMs) return;
-    const mailJson = decrypt(key, Buffer.from(encryptedMail, 'base64')).toString();
+    const mailJson = decryptBytes(key, Buffer.from(encryptedMail, 'base64')).toString();
     await mailer.send(JSON.parse(mailJson) as Mail);
   });
 }

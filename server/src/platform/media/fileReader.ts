@@ -8,10 +8,10 @@ import { MINUTE_MS } from '../clock';
 
 const MAX_OPEN_FILES = 100;
 const MAX_BUFFERED_BYTES = 256 * 1024;
-const MAX_SPARE_BUFFERS = 32;
+const MAX_POOLED_BUFFERS = 32;
 
 /** V8 lets tens of megabytes of discarded buffers build up before it collects them. */
-const spareBuffers: Buffer[] = [];
+const bufferPool: Buffer[] = [];
 
 /** Players ask for many small ranges. With the file kept open, each costs one system call. */
 const openFiles = new LRUCache<string, { handle: FileHandle; size: number }>({
@@ -40,14 +40,14 @@ export async function readFileRange(
   const length = end - start + 1;
   if (length > MAX_BUFFERED_BYTES) return createReadStream(filePath, { start, end });
   const { handle } = await openFiles.forceFetch(filePath);
-  const { buffer, bytesRead } = await handle.read(borrowBuffer(response), 0, length, start);
+  const { buffer, bytesRead } = await handle.read(acquireBuffer(response), 0, length, start);
   return buffer.subarray(0, bytesRead);
 }
 
-function borrowBuffer(response: ServerResponse): Buffer {
-  const buffer = spareBuffers.pop() ?? Buffer.allocUnsafe(MAX_BUFFERED_BYTES);
+function acquireBuffer(response: ServerResponse): Buffer {
+  const buffer = bufferPool.pop() ?? Buffer.allocUnsafe(MAX_BUFFERED_BYTES);
   response.once('finish', () => {
-    if (spareBuffers.length < MAX_SPARE_BUFFERS) spareBuffers.push(buffer);
+    if (bufferPool.length < MAX_POOLED_BUFFERS) bufferPool.push(buffer);
   });
   return buffer;
 }
