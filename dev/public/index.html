@@ -19,6 +19,11 @@
         display: flex;
       }
 
+      /* A multiline input grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
+
       /*
        * A covered screen keeps its layout, as it does on a phone. Under the navigator's
        * `display: none`, FlashList measures each row as zero and so builds all of them.
