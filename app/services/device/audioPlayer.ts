@@ -7,7 +7,7 @@ import { pauseOnHeadphoneDisconnect } from './headphones';
 const FORWARD_BUFFER_SEC = 60 * 60;
 
 /**
- * Creates the one player of the app's lifetime. Never attach it to a `VideoView` on a phone:
+ * Creates the one player of a mounted app. Never attach it to a `VideoView` on a phone:
  * on Android, detaching the last view ends background playback.
  */
 export function createAudioPlayer(): VideoPlayer {

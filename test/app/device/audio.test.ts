@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { createAudioOutput } from '@stillpond/app/services/device/audioOutput';
 import { createAudioPlayer } from '@stillpond/app/services/device/audioPlayer';
+import { createPhoneAudioOutput } from '@stillpond/app/services/device/phoneAudioOutput';
 import type { AudioOutput, AudioSnapshot } from '@stillpond/app/types/audio';
 import { createVideoPlayer } from 'expo-video';
 import { Platform } from 'react-native';
@@ -180,5 +181,31 @@ describe('during playback', () => {
     player.emitTime(101);
 
     expect(player.pause).not.toHaveBeenCalled();
+  });
+});
+
+describe('after the app is unmounted in a process that lives on', () => {
+  let phoneOutput: AudioOutput;
+
+  beforeEach(async () => {
+    phoneOutput = createPhoneAudioOutput();
+    const unsubscribe = phoneOutput.subscribe(jest.fn());
+    await phoneOutput.start(SOURCE, 0);
+    unsubscribe();
+    await setImmediate();
+  });
+
+  test('the player is released', () => {
+    expect(player.release).toHaveBeenCalledTimes(1);
+  });
+
+  test('the next mount plays on a new player', async () => {
+    const newPlayer = new FakeVideoPlayer();
+    jest.mocked(createVideoPlayer).mockReturnValue(newPlayer as never);
+
+    phoneOutput.subscribe(jest.fn());
+    await phoneOutput.start(SOURCE, 0);
+
+    expect(newPlayer.play).toHaveBeenCalledTimes(1);
   });
 });

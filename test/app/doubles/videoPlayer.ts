@@ -10,6 +10,7 @@ export class FakeVideoPlayer extends EventEmitter {
   status: VideoPlayerStatus = 'idle';
   play = jest.fn();
   pause = jest.fn();
+  release = jest.fn();
   replaceAsync = jest.fn(() => Promise.resolve());
 
   emitStatus(status: VideoPlayerStatus) {
