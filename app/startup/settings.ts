@@ -10,8 +10,15 @@ function setCrashReportsEnabled(isEnabled: boolean): void {
 export const settingsStartup: StartupTask = {
   load: loadSettings,
   start() {
-    setCrashReportsEnabled(useSettingsStore.getState().crashReports);
-    return useSettingsStore.subscribe(({ crashReports }, previousSettings) => {
+    const { setNativeTheme } = getServices();
+    const settings = useSettingsStore.getState();
+    setNativeTheme(settings.theme);
+    setCrashReportsEnabled(settings.crashReports);
+
+    return useSettingsStore.subscribe(({ theme, crashReports }, previousSettings) => {
+      if (theme !== previousSettings.theme) {
+        setNativeTheme(theme);
+      }
       if (crashReports !== previousSettings.crashReports) {
         setCrashReportsEnabled(crashReports);
       }

@@ -15,6 +15,7 @@ import type {
 import type { DownloadStore } from './downloads';
 import type { CreateReminder } from './reminders';
 import type { KeyValueStore } from './storage';
+import type { ThemePreference } from './theme';
 
 /** Everything that an entry point hands to the app. */
 export interface AppServices {
@@ -32,5 +33,7 @@ export interface AppServices {
   keyValueStore: KeyValueStore;
   network: NetworkStatus;
   openUrl: (url: string) => Promise<unknown>;
+  /** Themes what the system draws for the app, such as its pickers and the share sheet. */
+  setNativeTheme: (preference: ThemePreference) => void;
   tokenVault: TokenVault;
 }

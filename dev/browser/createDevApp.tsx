@@ -40,6 +40,8 @@ export function createDevApp(): ComponentType {
     keyValueStore: AsyncStorage,
     network,
     openUrl: (url) => Promise.resolve(window.open(url, '_blank', 'noopener')),
+    // The browser's date and time inputs take their theme from their props.
+    setNativeTheme: () => undefined,
     tokenVault,
   });
 

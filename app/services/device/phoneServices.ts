@@ -4,8 +4,6 @@ import { openURL } from 'expo-linking';
 import { readEnvironment } from '../../configs/environment';
 import type { AppServices } from '../../types/services';
 import { createApiClient } from '../apiClient';
-import { createAudioOutput } from './audioOutput';
-import { createAudioPlayer } from './audioPlayer';
 import { calendar } from './calendar';
 import { clock } from './clock';
 import { createCrashReporter } from './crashReporter';
@@ -13,14 +11,16 @@ import { DateTimeInput } from './DateTimeInput';
 import { deviceLock } from './deviceLock';
 import { createDownloadStore } from './downloadStore';
 import { createFileSharing } from './fileSharing';
+import { setNativeTheme } from './nativeTheme';
 import { network } from './network';
+import { createPhoneAudioOutput } from './phoneAudioOutput';
 import { tokenVault } from './tokenVault';
 
 export function createPhoneServices(): AppServices {
   return {
     crashReporter: createCrashReporter(),
     api: createApiClient({ baseUrl: readEnvironment().apiUrl }),
-    audioOutput: createAudioOutput(createAudioPlayer()),
+    audioOutput: createPhoneAudioOutput(),
     calendar,
     clock,
     DateTimeInput,
@@ -30,6 +30,7 @@ export function createPhoneServices(): AppServices {
     keyValueStore: AsyncStorage,
     network,
     openUrl: openURL,
+    setNativeTheme,
     tokenVault,
   };
 }

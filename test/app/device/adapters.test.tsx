@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { calendar } from '@stillpond/app/services/device/calendar';
 import { DateTimeInput } from '@stillpond/app/services/device/DateTimeInput';
 import { deviceLock } from '@stillpond/app/services/device/deviceLock';
+import { setNativeTheme } from '@stillpond/app/services/device/nativeTheme';
 import { network } from '@stillpond/app/services/device/network';
 import { tokenVault } from '@stillpond/app/services/device/tokenVault';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
@@ -10,7 +11,7 @@ import * as LocalAuthentication from 'expo-local-authentication';
 import * as Network from 'expo-network';
 import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { emitAppState } from '../rig/systemEvents';
 
@@ -124,6 +125,19 @@ describe('network', () => {
     emitAppState('active');
 
     await waitFor(() => expect(states).toEqual([false, true]));
+  });
+});
+
+describe('setNativeTheme', () => {
+  it.each([
+    ['dark', 'dark'],
+    ['system', 'unspecified'],
+  ] as const)('maps the preference "%s" to the scheme "%s"', (preference, expectedScheme) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    setNativeTheme(preference);
+
+    expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
   });
 });
 

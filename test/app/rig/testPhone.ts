@@ -40,6 +40,7 @@ export function createTestPhone(server = createFakeServer()) {
     keyValueStore: new FakeKeyValueStore(),
     network,
     openUrl: async (url: string) => openedUrls.push(url),
+    setNativeTheme: jest.fn(),
     tokenVault: new FakeTokenVault(),
   } satisfies AppServices;
   return { ...services, server, reminders, openedUrls };

@@ -1,0 +1,7 @@
+import { Appearance } from 'react-native';
+
+import type { ThemePreference } from '../../types/theme';
+
+export function setNativeTheme(preference: ThemePreference): void {
+  Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+}
