@@ -21,8 +21,12 @@ async function readRows(store: KeyValueStore, keys: string[]): Promise<readonly 
   try {
     return await store.multiGet(keys);
   } catch (error) {
-    const results = await Promise.allSettled(keys.map((key) => store.multiGet([key])));
-    const rows = results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+    // Not `multiGet`, because AsyncStorage merges concurrent calls of it into one batch again.
+    const reads = keys.map(async (key): Promise<Row> => [key, await store.getItem(key)]);
+    const results = await Promise.allSettled(reads);
+    const rows = results
+      .filter((result) => result.status === 'fulfilled')
+      .map(({ value }) => value);
     const isStoreUnreadable = keys.length > 1 && rows.length === 0;
     if (isStoreUnreadable) {
       throw error;

@@ -9,12 +9,21 @@ export class FakeKeyValueStore implements KeyValueStore {
   isFull = false;
   /** A read that includes one of these keys rejects. */
   readonly unreadableKeys = new Set<string>();
+  private batchedKeys: string[] = [];
 
   getAllKeys = async () => [...this.rows.keys()];
 
   getItem = async (key: string) => this.readRow(key);
 
-  multiGet = async (keys: string[]) => keys.map((key) => [key, this.readRow(key)] as const);
+  /** Like AsyncStorage, merges concurrent calls into one batch, which fails as a whole. */
+  multiGet = async (keys: string[]) => {
+    const batch = this.batchedKeys;
+    keys.forEach((key) => batch.push(key));
+    await Promise.resolve();
+    this.batchedKeys = [];
+    batch.forEach((key) => this.readRow(key));
+    return keys.map((key) => [key, this.readRow(key)] as const);
+  };
 
   multiSet = async (rows: [string, string][]) => {
     if (this.isFull) {
