@@ -152,6 +152,13 @@ describe('Android', () => {
     ]);
   });
 
+  it('keeps its layout on a phone with a right-to-left language', () => {
+    expect(android.strings.resources.string).toContainEqual({
+      $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+      _: 'false',
+    });
+  });
+
   it("raises the storage limit above AsyncStorage's 6 MB", () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',

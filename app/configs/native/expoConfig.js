@@ -68,6 +68,8 @@ function createExpoConfig(projectRoot) {
     plugins: [
       ['expo-calendar', { calendarPermission: CALENDAR_PURPOSE, remindersPermission: false }],
       ['expo-local-authentication', { faceIDPermission: FACE_ID_PURPOSE }],
+      // The app is in English. A mirrored layout would move the week numbers off their drawn stones.
+      ['expo-localization', { supportsRTL: false }],
       ['expo-secure-store', { faceIDPermission: FACE_ID_PURPOSE }],
       [
         'expo-splash-screen',
