@@ -28,7 +28,8 @@ async function getBundlePath(platform: string) {
 
 beforeAll(async () => {
   // With source maps, Hermes gets the flags of Gradle's release build and embeds no debug data.
-  const args = ['export', '--source-maps', '--output-dir', outputDirectory];
+  // With one worker, Metro leaves the other cores to the test files that run beside this one.
+  const args = ['export', '--source-maps', '--max-workers', '1', '--output-dir', outputDirectory];
   await runExpo('app', canCompileBytecode ? args : [...args, '--no-bytecode'], RELEASE_SETTINGS);
 }, EXPORT_TIMEOUT_MS);
 

@@ -36,6 +36,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 375, height: 60 }),
 }));
 
+// React captures a stack for each element in development, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 failOnConsoleErrors();
 
 beforeEach(() => {
