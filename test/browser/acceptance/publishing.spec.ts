@@ -1,4 +1,5 @@
-import { chooseOption, getButton, getTextbox } from '../library/actions';
+import { chooseOption, getTextbox } from '../console/actions';
+import { pressButton } from '../rig/controls';
 import { expect, test } from '../rig/fixtures';
 import { openTab } from '../rig/phone';
 
@@ -20,12 +21,12 @@ test('acceptance 12: Admin publishes a week-2 blog post → appears in the Blog 
   await chooseOption(page, 'Course', course.name);
   await chooseOption(page, 'Week', 'Week 2');
   await getTextbox(page, 'Text').fill('Look out for one small pleasant thing each day.');
-  await getButton(page, 'Publish').click();
+  await pressButton(page, 'Publish');
   await expect(page.getByRole('row', { name: 'Noticing pleasant moments' })).toContainText(
     'Published',
   );
 
-  await getButton(phone, 'Refresh').click();
+  await pressButton(phone, 'Refresh');
 
   await expect(phone.getByRole('button', { name: 'Noticing pleasant moments' })).toContainText(
     'Week 2',

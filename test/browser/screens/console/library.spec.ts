@@ -1,4 +1,4 @@
-import { enterScript, getTextbox, stopAfterBeep, uploadFixtures } from '../../library/actions';
+import { enterScript, getTextbox, stopAfterBeep, uploadFixtures } from '../../console/actions';
 import { pressButton } from '../../rig/controls';
 import { test } from '../../rig/fixtures';
 import { checkScreen } from '../../rig/screens';
@@ -20,6 +20,20 @@ test('the starter library', async ({ consolePage: page }) => {
     await page.getByRole('table').getByRole('link').first().click();
     await checkPage(page, `${resource}-edit`, formText);
   }
+});
+
+test('planning a new course', async ({ emptyBackend: server, openConsole }) => {
+  const page = await openConsole({ server });
+
+  await checkRoute(page, 'course-new', '/courses/create', 'About the course');
+  await getTextbox(page, 'Name').fill(LONG_TITLE);
+  await page.keyboard.press('Enter');
+  await checkPage(page, 'week-unplanned', 'is not planned yet');
+  await pressButton(page, 'Plan week 1');
+  await page.getByLabel('This week has a worksheet').check();
+  await pressButton(page, 'Save');
+  await checkPage(page, 'week-invalid', 'Please look at the marked fields');
+  await checkDialog(page, 'week-remove', 'Remove this week', 'leave the plan');
 });
 
 test('the dialogs of a form', async ({ emptyBackend: server, openConsole }) => {
@@ -60,6 +74,7 @@ test('uploads and the recorder', async ({ emptyBackend: server, openConsole }) =
   await pressButton(page, 'Record this line');
   await stopAfterBeep(page);
   await checkPage(page, 'recorder-finished', 'Save the track');
+  await checkDialog(page, 'recorder-restart', 'Start again', 'Delete my takes');
 
   await page.goto('/admin/#/tracks/create');
   await uploadFixtures(page, ['video.mp4', 'tagged.mp3']);

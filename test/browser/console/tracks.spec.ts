@@ -1,8 +1,9 @@
 import { BELL_DURATION_SEC } from '@stillpond/contract/audio/bell';
 
 import type { TestServer } from '../../server/rig/testServer';
+import { pressButton } from '../rig/controls';
 import { expect, test } from '../rig/fixtures';
-import { enterScript, getButton, getTextbox, stopAfterBeep, uploadFixtures } from './actions';
+import { enterScript, getTextbox, stopAfterBeep, uploadFixtures } from './actions';
 
 function listTracks({ db }: TestServer) {
   return db.selectFrom('tracks').selectAll().orderBy('title').execute();
@@ -20,7 +21,7 @@ test('a refused file does not stop the others of its batch', async ({
   await expect(page.getByRole('alert')).toContainText('This is a video');
   await expect(getTextbox(page, 'Title')).toHaveCount(2);
   await page.getByRole('checkbox', { name: course.name }).check();
-  await getButton(page, 'Publish').click();
+  await pressButton(page, 'Publish');
 
   await expect
     .poll(() => listTracks(server))
@@ -39,8 +40,8 @@ test('replacing a synthetic recording asks about its transcript', async ({
   await page.goto(`/admin/#/tracks/${id}`);
 
   await uploadFixtures(page, ['tagged.mp3']);
-  await getButton(page, 'No, remove it').click();
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'No, remove it');
+  await pressButton(page, 'Save');
 
   await expect
     .poll(() => listTracks(server))
@@ -56,7 +57,7 @@ test('a script is recorded line by line, across a closed tab', async ({
   const firstTab = await openConsole({ server });
   await firstTab.goto('/admin/#/tracks/record');
   await enterScript(firstTab, script);
-  await getButton(firstTab, 'Record this line').click();
+  await pressButton(firstTab, 'Record this line');
   await stopAfterBeep(firstTab);
   await expect(firstTab.getByText('1 of 2 lines recorded')).toBeVisible();
   await firstTab.close();
@@ -64,11 +65,11 @@ test('a script is recorded line by line, across a closed tab', async ({
   const page = await firstTab.context().newPage();
   await page.goto('/admin/#/tracks/record');
   await expect(page.getByText('Line 2 of 2')).toBeVisible();
-  await getButton(page, 'Record this line').click();
+  await pressButton(page, 'Record this line');
   await stopAfterBeep(page);
   await getTextbox(page, 'Title').fill('In my own voice');
   await page.getByRole('checkbox', { name: course.name }).check();
-  await getButton(page, 'Save the track').click();
+  await pressButton(page, 'Save the track');
 
   await expect(page.getByRole('heading', { name: 'In my own voice' })).toBeVisible();
   const [track] = await listTracks(server);

@@ -4,6 +4,7 @@ import { upsertOwner } from '@stillpond/server/features/staff/accounts';
 
 import { signInAsStaff } from '../../server/rig/callers';
 import type { TestServer } from '../../server/rig/testServer';
+import { pressButton } from '../rig/controls';
 import { expect, test as baseTest } from '../rig/fixtures';
 import { getButton, getTextbox } from './actions';
 
@@ -33,7 +34,7 @@ test('the toolbar formats the selection, and the preview follows', async ({ edit
   await getTextbox(editPage, 'Text').fill('Go <i>gently</i>');
   await getTextbox(editPage, 'Text').selectText();
 
-  await getButton(editPage, 'Bold').click();
+  await pressButton(editPage, 'Bold');
 
   const preview = editPage.getByRole('region', { name: 'Phone preview' });
   await expect(preview.getByRole('strong')).toHaveText('Go <i>gently</i>');
@@ -43,7 +44,7 @@ test('leaving unsaved work asks first', async ({ editPage }) => {
   await getTextbox(editPage, 'Text').fill('Half a thought');
 
   await editPage.getByRole('link', { name: 'Sign out' }).click();
-  await getButton(editPage, 'Keep editing').click();
+  await pressButton(editPage, 'Keep editing');
 
   await expect(getTextbox(editPage, 'Text')).toHaveValue('Half a thought');
 });
@@ -51,11 +52,11 @@ test('leaving unsaved work asks first', async ({ editPage }) => {
 test('a save that fails offline can be repeated', async ({ editPage, emptyBackend }) => {
   await getTextbox(editPage, 'Text').fill('Written offline');
   await editPage.context().setOffline(true);
-  await getButton(editPage, 'Save').click();
+  await pressButton(editPage, 'Save');
   await expect(editPage.getByText('We could not reach the server')).toBeVisible();
 
   await editPage.context().setOffline(false);
-  await getButton(editPage, 'Save').click();
+  await pressButton(editPage, 'Save');
 
   await expect
     .poll(() => fetchReading(emptyBackend))
@@ -66,9 +67,9 @@ test('two people who edit one reading lose nothing', async ({ editPage, emptyBac
   await getTextbox(editPage, 'Text').fill('My text');
   await editAsColleague(emptyBackend, { title: 'Their title', bodyMarkdown: 'Their text' });
 
-  await getButton(editPage, 'Save').click();
+  await pressButton(editPage, 'Save');
   await editPage.getByRole('radio', { name: 'Keep both' }).check();
-  await getButton(editPage, 'Save these choices').click();
+  await pressButton(editPage, 'Save these choices');
 
   await expect
     .poll(() => fetchReading(emptyBackend))
@@ -88,9 +89,9 @@ test('a save with an expired session finishes after signing in', async ({
   await upsertOwner(emptyBackend.db, { email, password });
   await emptyBackend.db.deleteFrom('staffSessions').execute();
 
-  await getButton(editPage, 'Save').click();
+  await pressButton(editPage, 'Save');
   await editPage.getByLabel('Password', { exact: true }).fill(password);
-  await getButton(editPage, 'Sign in').click();
+  await pressButton(editPage, 'Sign in');
 
   await expect
     .poll(() => fetchReading(emptyBackend))

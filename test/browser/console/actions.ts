@@ -1,10 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { readFixture } from '../../server/uploads/files';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { pressButton } from '../rig/controls';
 
 export function getTextbox(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
@@ -23,11 +20,20 @@ export function uploadFixtures(page: Page, names: string[]) {
 
 export async function enterScript(page: Page, script: string) {
   await getTextbox(page, 'Script').fill(script);
-  await getButton(page, 'Go on to recording').click();
+  await pressButton(page, 'Go on to recording');
 }
 
 /** Chromium's fake microphone beeps twice a second, so a take of over a second is never silent. */
 export async function stopAfterBeep(page: Page) {
   await expect(page.getByText(/^Recording · ([2-9]|\d\d+) sec$/)).toBeVisible();
-  await getButton(page, 'Stop and keep').click();
+  await pressButton(page, 'Stop and keep');
+}
+
+export async function submitLogin(
+  page: Page,
+  { email, password }: { email: string; password: string },
+) {
+  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.keyboard.press('Enter');
 }

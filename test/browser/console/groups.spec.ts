@@ -70,6 +70,17 @@ test('cancelling the next class moves it and posts a notice', async ({ backend, 
   await expect(consolePage.getByRole('link', { name: '26 January is cancelled' })).toBeVisible();
 });
 
+test('saving one class returns to its group', async ({ backend, consolePage }) => {
+  const group = await createTuesdayGroup(backend);
+  await consolePage.goto(`/admin/#/groups/${group.id}/show`);
+
+  await consolePage.getByRole('link', { name: 'Class 4' }).click();
+  await consolePage.getByLabel('Starts').fill('2027-02-03T19:00');
+  await consolePage.getByRole('button', { name: 'Save' }).click();
+
+  await expect(consolePage.getByText('Wed 3 Feb, 19:00')).toBeVisible();
+});
+
 test('revoking first says how many people it locks out, late joiners included', async ({
   backend,
   consolePage,

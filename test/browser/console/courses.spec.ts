@@ -1,5 +1,6 @@
+import { pressButton } from '../rig/controls';
 import { expect, test } from '../rig/fixtures';
-import { chooseOption, getButton, getTextbox } from './actions';
+import { chooseOption, getTextbox } from './actions';
 
 test('an empty console imports the starter library with one button', async ({
   emptyBackend: server,
@@ -10,7 +11,7 @@ test('an empty console imports the starter library with one button', async ({
   await expect(page.getByText('No courses yet')).toBeVisible();
   await expect(page.getByRole('note')).toContainText('written by a language model');
 
-  await getButton(page, 'Import the starter library').click();
+  await pressButton(page, 'Import the starter library');
 
   await expect(page.getByText('Every week planned')).toHaveCount(3);
 });
@@ -24,14 +25,14 @@ test('a teacher plans a week with a practice and a worksheet', async ({
   const page = await openConsole({ server });
   await page.goto(`/admin/#/courses/${course.id}`);
 
-  await getButton(page, 'Plan week 1').click();
+  await pressButton(page, 'Plan week 1');
   await getTextbox(page, 'Theme').fill('Arriving');
   await chooseOption(page, 'Practice', track.title);
   await page.getByRole('combobox', { name: 'When' }).selectOption('Days 2, 4, 6');
   await page.getByLabel('This week has a worksheet').check();
   await getTextbox(page, 'Worksheet title').fill('Pleasant moments');
   await getTextbox(page, 'Question 1').fill('What happened?');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   await expect(page.getByText('Saved.')).toBeVisible();
   const { plan } = await server.db.selectFrom('courses').select('plan').executeTakeFirstOrThrow();
