@@ -53,7 +53,7 @@ test('a closed message moves to Closed', async ({ backend, consolePage: page }) 
   });
   await page.goto(`/admin/#/inbox/${id}`);
 
-  await pressButton(page, 'Close the message');
+  await pressButton(page, 'Mark as closed');
   await expect(page.getByRole('button', { name: 'Reopen' })).toBeVisible();
 
   await page.getByRole('link', { name: 'Back to Inbox' }).click();

@@ -6,7 +6,7 @@ import { signInAsStaff } from '../../server/rig/callers';
 import type { TestServer } from '../../server/rig/testServer';
 import { pressButton } from '../rig/controls';
 import { expect, test as baseTest } from '../rig/fixtures';
-import { getButton, getTextbox } from './actions';
+import { getTextbox } from './actions';
 
 const test = baseTest.extend<{ editPage: Page }>({
   /** The edit page of the only reading on `emptyBackend`. */
@@ -16,7 +16,7 @@ const test = baseTest.extend<{ editPage: Page }>({
     await page.goto(`/admin/#/readings/${id}`);
     await expect(page.getByRole('region', { name: 'Phone preview' })).toContainText(bodyMarkdown);
     await expect(page.getByRole('checkbox')).toBeChecked();
-    await expect(getButton(page, 'Open'), 'the topic suggestions').toBeVisible();
+    await expect(page.getByRole('button', { name: 'Open' }), 'the topic suggestions').toBeVisible();
     await use(page);
   },
 });

@@ -1,4 +1,3 @@
-import { Typography } from '@mui/material';
 import type { InboxMessage } from '@stillpond/contract/routes/admin/inbox';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
@@ -9,9 +8,9 @@ import { ListCard } from '../../../components/list/ListCard';
 import { RecordLink } from '../../../components/list/RecordLink';
 import { SearchFilter } from '../../../components/list/SearchFilter';
 import { SelectFilter } from '../../../components/list/SelectFilter';
+import { TimeAgo } from '../../../components/list/TimeAgo';
 import { Page } from '../../../components/Page';
 import { PageTabs } from '../../../components/PageTabs';
-import { formatTimeAgo } from '../../../utils/format';
 import { CATEGORY_LABELS, describeSender, getMessageExcerpt } from './describeMessage';
 
 const Column = DataTable.Col<InboxMessage>;
@@ -67,11 +66,7 @@ export function InboxPage({ status }: Pick<InboxMessage, 'status'>): ReactElemen
           <Column
             source="createdAt"
             label="Received"
-            render={({ createdAt }) => (
-              <Typography variant="caption" color="textSecondary" noWrap>
-                {formatTimeAgo(createdAt)}
-              </Typography>
-            )}
+            render={({ createdAt }) => <TimeAgo instant={createdAt} />}
           />
         </DataTable>
       </ListCard>

@@ -62,7 +62,7 @@ function CloseButton({ message: { id, status } }: { message: InboxMessage }): Re
         sendRequest(inboxRoutes.setClosed, { params: { id }, body: { closed: !isClosed } })
       }
     >
-      {isClosed ? 'Reopen' : 'Close the message'}
+      {isClosed ? 'Reopen' : 'Mark as closed'}
     </ActionButton>
   );
 }

@@ -1,7 +1,6 @@
 import { Chip, Stack } from '@mui/material';
 import { type ListedWord, wordListRoutes } from '@stillpond/contract/routes/admin/moderation';
 import type { ReactElement } from 'react';
-import { useNotify } from 'react-admin';
 
 import { useRouteMutation, useRouteQuery } from '../../../api/routeHooks';
 import { DialogButton } from '../../../components/DialogButton';
@@ -75,18 +74,13 @@ function WordChips({
 }
 
 function AddWordsDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const notify = useNotify();
-  const { mutateAsync: addWords } = useRouteMutation(wordListRoutes.add);
+  const { mutateAsync: addWords } = useRouteMutation(wordListRoutes.add, 'Added.');
   return (
     <FormDialog
       title="Add words"
       submitLabel="Add to the list"
       schema={wordListRoutes.add.body}
-      onSubmit={async (body) => {
-        await addWords({ body });
-        notify('Added.');
-        onClose();
-      }}
+      onSubmit={(body) => addWords({ body }).then(onClose)}
       onClose={onClose}
     >
       <ParagraphInput

@@ -1,7 +1,7 @@
 import { Box, Stack, Typography } from '@mui/material';
 import type { ReportReason } from '@stillpond/contract/records/community';
-import type { ModeratedPost } from '@stillpond/contract/routes/admin/threads';
-import { compact, uniq } from 'es-toolkit';
+import type { ModeratedPost, OpenReport } from '@stillpond/contract/routes/admin/threads';
+import { compact, countBy, uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { RADIUS } from '../../../theme/radius';
@@ -32,11 +32,8 @@ export function FlagDetails({ post }: { post: ModeratedPost }): ReactElement {
         {post.heldWords.map((word) => (
           <li key={word}>Contains “{word}”</li>
         ))}
-        {post.reports.map(({ reason, note }, index) => (
-          <li key={index}>
-            {REASON_LABELS.get(reason) ?? reason}
-            {note && `: “${note}”`}
-          </li>
+        {Object.entries(countBy(post.reports, describeReport)).map(([text, count]) => (
+          <li key={text}>{count > 1 ? `${text} (${count} people)` : text}</li>
         ))}
       </Box>
       {earlierTexts.map((text) => (
@@ -49,4 +46,9 @@ export function FlagDetails({ post }: { post: ModeratedPost }): ReactElement {
       ))}
     </Stack>
   );
+}
+
+function describeReport({ reason, note }: OpenReport): string {
+  const label = REASON_LABELS.get(reason) ?? `“${reason}”`;
+  return note ? `${label}: “${note}”` : label;
 }

@@ -2,7 +2,7 @@ import { moderationRoutes } from '@stillpond/contract/routes/admin/moderation';
 import { type ModeratedPost, staffThreadRoutes } from '@stillpond/contract/routes/admin/threads';
 import { identity } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { TextInput, useNotify } from 'react-admin';
+import { TextInput } from 'react-admin';
 
 import { useRouteMutation } from '../../../api/routeHooks';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
@@ -22,8 +22,7 @@ interface SuspendDialogProps {
 }
 
 export function EditPostDialog({ post, onClose }: PostDialogProps): ReactElement {
-  const notify = useNotify();
-  const { mutateAsync: editPost } = useRouteMutation(staffThreadRoutes.editPost);
+  const { mutateAsync: editPost } = useRouteMutation(staffThreadRoutes.editPost, 'Saved.');
   const noun = getPostNoun(post);
   return (
     <FormDialog
@@ -31,11 +30,7 @@ export function EditPostDialog({ post, onClose }: PostDialogProps): ReactElement
       submitLabel="Save"
       schema={staffThreadRoutes.editPost.body}
       defaultValues={{ title: post.threadTitle, body: post.body }}
-      onSubmit={async (body) => {
-        await editPost({ params: { id: post.id }, body });
-        notify('Saved.');
-        onClose();
-      }}
+      onSubmit={(body) => editPost({ params: { id: post.id }, body }).then(onClose)}
       onClose={onClose}
     >
       {noun === 'thread' && <TextInput source="title" label="Title" parse={identity} />}
@@ -49,8 +44,7 @@ export function RemovePostDialog({
   onRemoved,
   onClose,
 }: PostDialogProps & { onRemoved?: () => void }): ReactElement {
-  const notify = useNotify();
-  const { mutateAsync: removePost } = useRouteMutation(moderationRoutes.removePost);
+  const { mutateAsync: removePost } = useRouteMutation(moderationRoutes.removePost, 'Removed.');
   const noun = getPostNoun(post);
   return (
     <ConfirmDialog
@@ -59,7 +53,6 @@ export function RemovePostDialog({
       isDestructive
       onConfirm={async () => {
         await removePost({ params: { id: post.id } });
-        notify('Removed.');
         onClose();
         onRemoved?.();
       }}
@@ -76,18 +69,16 @@ export function SuspendDialog({
   displayName,
   onClose,
 }: SuspendDialogProps): ReactElement {
-  const notify = useNotify();
-  const { mutateAsync: suspendMember } = useRouteMutation(moderationRoutes.suspendMember);
+  const { mutateAsync: suspendMember } = useRouteMutation(
+    moderationRoutes.suspendMember,
+    'Suspended.',
+  );
   return (
     <ConfirmDialog
       title={`Suspend ${displayName}?`}
       confirmLabel="Suspend"
       isDestructive
-      onConfirm={async () => {
-        await suspendMember({ params: { id: memberId } });
-        notify('Suspended.');
-        onClose();
-      }}
+      onConfirm={() => suspendMember({ params: { id: memberId } }).then(onClose)}
       onClose={onClose}
     >
       They will not be able to read or post in the community until you lift the suspension. Their

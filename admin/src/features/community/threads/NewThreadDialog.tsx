@@ -1,6 +1,7 @@
 import { staffThreadRoutes } from '@stillpond/contract/routes/admin/threads';
 import { type ReactElement, useState } from 'react';
 import { TextInput } from 'react-admin';
+import { v4 as createUuid } from 'uuid';
 
 import { useRouteMutation } from '../../../api/routeHooks';
 import { FormDialog } from '../../../components/form/FormDialog';
@@ -11,7 +12,7 @@ import { GroupInput } from '../../teaching/groups/groupInputs';
 export function NewThreadDialog({ onClose }: { onClose: () => void }): ReactElement {
   const finishEditing = useFinishEditing();
   const { mutateAsync: createThread } = useRouteMutation(staffThreadRoutes.create);
-  const [id] = useState(() => crypto.randomUUID());
+  const [id] = useState(() => createUuid());
   return (
     <FormDialog
       title="New thread"
@@ -26,7 +27,7 @@ export function NewThreadDialog({ onClose }: { onClose: () => void }): ReactElem
     >
       <TextInput source="title" label="Title" />
       <ParagraphInput source="body" label="Text" minRows={5} />
-      <GroupInput label="Who is it for?" emptyText="Everyone" />
+      <GroupInput label="Who it is for" emptyText="Everyone" />
     </FormDialog>
   );
 }

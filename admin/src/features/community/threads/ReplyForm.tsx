@@ -1,6 +1,6 @@
 import { staffThreadRoutes } from '@stillpond/contract/routes/admin/threads';
 import { type ReactElement, useState } from 'react';
-import { useNotify } from 'react-admin';
+import { v4 as createUuid } from 'uuid';
 
 import { useRouteMutation } from '../../../api/routeHooks';
 import { ParagraphInput } from '../../../components/form/ParagraphInput';
@@ -9,10 +9,9 @@ import { SectionCard } from '../../../components/SectionCard';
 import { SendBar } from '../SendBar';
 
 export function ReplyForm({ threadId }: { threadId: string }): ReactElement {
-  const notify = useNotify();
-  const { mutateAsync: createReply } = useRouteMutation(staffThreadRoutes.reply);
+  const { mutateAsync: createReply } = useRouteMutation(staffThreadRoutes.reply, 'Posted.');
   // A retry reuses the id, so it cannot post twice. A new id also empties the form.
-  const [replyId, setReplyId] = useState(() => crypto.randomUUID());
+  const [replyId, setReplyId] = useState(() => createUuid());
   return (
     <SchemaForm
       key={replyId}
@@ -20,8 +19,7 @@ export function ReplyForm({ threadId }: { threadId: string }): ReactElement {
       defaultValues={{ body: '' }}
       onSubmit={async ({ body }) => {
         await createReply({ params: { id: threadId }, body: { id: replyId, body } });
-        notify('Posted.');
-        setReplyId(crypto.randomUUID());
+        setReplyId(createUuid());
       }}
     >
       <SectionCard>

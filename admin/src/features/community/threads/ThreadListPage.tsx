@@ -1,4 +1,4 @@
-import { Stack, Typography } from '@mui/material';
+import { Stack } from '@mui/material';
 import type { ModeratedPost } from '@stillpond/contract/routes/admin/threads';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
@@ -8,7 +8,7 @@ import { DialogButton } from '../../../components/DialogButton';
 import { ListPage } from '../../../components/list/ListPage';
 import { RecordLink } from '../../../components/list/RecordLink';
 import { SearchFilter } from '../../../components/list/SearchFilter';
-import { formatTimeAgo } from '../../../utils/format';
+import { TimeAgo } from '../../../components/list/TimeAgo';
 import { GroupFilter } from '../../teaching/groups/groupInputs';
 import { describeAudience } from '../posts/describePost';
 import { NewThreadDialog } from './NewThreadDialog';
@@ -51,14 +51,7 @@ export function ThreadListPage(): ReactElement {
         />
         <Column label="For" render={describeAudience} />
         <Column label="Replies" render={({ replyCount }) => replyCount} />
-        <Column
-          label="Started"
-          render={({ createdAt }) => (
-            <Typography variant="caption" color="textSecondary" noWrap>
-              {formatTimeAgo(createdAt)}
-            </Typography>
-          )}
-        />
+        <Column label="Started" render={({ createdAt }) => <TimeAgo instant={createdAt} />} />
         <Column
           label="Status"
           render={({ pinned, status }) => (
