@@ -17,6 +17,15 @@ test('the chosen theme outlasts a restart', async () => {
   expect(screen.getByText('Appearance')).toHaveStyle({ color: darkColors.text });
 });
 
+test("the chosen theme reaches the system's own dialogs", async () => {
+  const app = await renderApp();
+  await openMoreScreen(app, 'Settings');
+
+  await pressControl('radio', 'Dark');
+
+  expect(app.phone.setNativeTheme).toHaveBeenLastCalledWith('dark');
+});
+
 test('turning crash reports off disables the reporter', async () => {
   const app = await renderApp();
   await openMoreScreen(app, 'Settings');
