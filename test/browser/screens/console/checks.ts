@@ -7,6 +7,8 @@ type ExpectedText = string | RegExp;
 /** Checks the open page once it has loaded, in a window as tall as its content. */
 export async function checkPage(page: Page, name: string, expectedText: ExpectedText) {
   const viewport = page.viewportSize()!;
+  // A toast that fades out during a scan would fail the contrast rule.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await expect(page.locator('main')).toContainText(expectedText);
   await expect(page.getByLabel('Loading', { exact: true })).toHaveCount(0);
   const height = await page.evaluate(() => document.documentElement.scrollHeight);
