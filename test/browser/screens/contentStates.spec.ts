@@ -5,7 +5,7 @@ import { pressButton } from '../rig/controls';
 import { test } from '../rig/fixtures';
 import { joinWithCode, openTab } from '../rig/phone';
 import { checkScreen } from '../rig/screens';
-import { TOUR_TIME } from '../rig/tour';
+import { WEEK_3_TIME } from '../rig/sampleGroup';
 
 const LONG_TITLE = 'Befriending uncomfortable sensations with wholehearted curiosity, '
   .repeat(4)
@@ -15,7 +15,7 @@ test('content that is loading, has failed, or needs a connection', async ({
   backend,
   openPhone,
 }) => {
-  const phone = await openPhone({ code: null, time: TOUR_TIME });
+  const phone = await openPhone({ code: null, time: WEEK_3_TIME });
   const tracksUrl = '**/content/tracks';
   const heldRequests: Route[] = [];
   await phone.route(tracksUrl, (route) => void heldRequests.push(route));
@@ -38,7 +38,7 @@ test('a course with no content, and then with the longest titles', async ({
   const { factory } = server;
   const { id: courseId } = await factory.createCourse({ name: LONG_TITLE, weeks: 6 });
   const { code } = await factory.createCode({ courseIds: [courseId] });
-  const phone = await openPhone({ server, code, time: TOUR_TIME });
+  const phone = await openPhone({ server, code, time: WEEK_3_TIME });
   await checkScreen(phone, 'home-empty', 'Unguided practice');
 
   await pressButton(phone, 'Week 1 of 6, this week');

@@ -2,11 +2,11 @@ import { pressButton } from '../rig/controls';
 import { test } from '../rig/fixtures';
 import { setPhoneTime } from '../rig/phone';
 import { checkScreen } from '../rig/screens';
-import { createTourGroup, TOUR_TIME } from '../rig/tour';
+import { createSampleGroup, WEEK_3_TIME } from '../rig/sampleGroup';
 
 test('Home before, during and after the course, and a week', async ({ backend, openPhone }) => {
   const { factory } = backend;
-  const { id: groupId } = await createTourGroup(backend);
+  const { id: groupId } = await createSampleGroup(backend);
   const { key: handoutKey } = await factory.createMediaFile(undefined, { extension: 'pdf' });
   const time = '2027-01-02T10:00:00Z';
   const publishedAt = backend.clock.now();
@@ -14,7 +14,7 @@ test('Home before, during and after the course, and a week', async ({ backend, o
   const phone = await openPhone({ code: await backend.createCode({ groupId }), time });
   await checkScreen(phone, 'home-before', 'Your course begins on');
 
-  await setPhoneTime(phone, TOUR_TIME);
+  await setPhoneTime(phone, WEEK_3_TIME);
   await checkScreen(phone, 'home', 'Day 2 of 7');
 
   await phone.getByText('This week’s post').scrollIntoViewIfNeeded();

@@ -5,11 +5,14 @@ import { pressButton } from '../rig/controls';
 import { expect, test as baseTest } from '../rig/fixtures';
 import { EMPTY_JOURNAL_TEXT, getNoteField, importFile, openJournalView } from '../rig/journal';
 import { checkScreen } from '../rig/screens';
-import { createTourCode, TOUR_TIME } from '../rig/tour';
+import { createSampleGroupCode, WEEK_3_TIME } from '../rig/sampleGroup';
 
 const test = baseTest.extend({
   async phone({ backend, openPhone }, use) {
-    const phone = await openPhone({ code: await createTourCode(backend), time: TOUR_TIME });
+    const phone = await openPhone({
+      code: await createSampleGroupCode(backend),
+      time: WEEK_3_TIME,
+    });
     await openJournalView(phone, 'Notes');
     await use(phone);
   },

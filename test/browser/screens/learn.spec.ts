@@ -2,10 +2,10 @@ import { pressButton } from '../rig/controls';
 import { test } from '../rig/fixtures';
 import { openTab } from '../rig/phone';
 import { checkScreen } from '../rig/screens';
-import { createTourCode, TOUR_TIME } from '../rig/tour';
+import { createSampleGroupCode, WEEK_3_TIME } from '../rig/sampleGroup';
 
 test('Learn', async ({ backend, openPhone }) => {
-  const phone = await openPhone({ code: await createTourCode(backend), time: TOUR_TIME });
+  const phone = await openPhone({ code: await createSampleGroupCode(backend), time: WEEK_3_TIME });
   const firstArticle = phone.getByRole('button', { name: /min read/ }).first();
   await openTab(phone, 'Learn');
   await checkScreen(phone, 'readings', 'min read');

@@ -2,11 +2,11 @@ import { pressButton } from '../rig/controls';
 import { test } from '../rig/fixtures';
 import { openTab } from '../rig/phone';
 import { checkScreen } from '../rig/screens';
-import { createTourCode, TOUR_TIME } from '../rig/tour';
+import { createSampleGroupCode, WEEK_3_TIME } from '../rig/sampleGroup';
 
 test('More, help, Resources, Events and Settings', async ({ backend, openPhone }) => {
-  const code = await createTourCode(backend);
-  const phone = await openPhone({ code, time: TOUR_TIME, permissions: [] });
+  const code = await createSampleGroupCode(backend);
+  const phone = await openPhone({ code, time: WEEK_3_TIME, permissions: [] });
   await openTab(phone, 'More');
   await checkScreen(phone, 'more', 'Classes and practice days');
 

@@ -3,7 +3,7 @@ import { expect, test } from '../rig/fixtures';
 import { openTab } from '../rig/phone';
 import { getTrackRow, readAudioPosition, speedUpAudio } from '../rig/practice';
 import { checkScreen } from '../rig/screens';
-import { TOUR_TIME } from '../rig/tour';
+import { WEEK_3_TIME } from '../rig/sampleGroup';
 
 test('talks, the timer and downloads', async ({ phone }) => {
   await openTab(phone, 'Practice');
@@ -28,7 +28,7 @@ test('talks, the timer and downloads', async ({ phone }) => {
 });
 
 test('a practice, from the Player to the history', async ({ openPhone }) => {
-  const phone = await openPhone({ time: TOUR_TIME });
+  const phone = await openPhone({ time: WEEK_3_TIME });
   await openTab(phone, 'Practice');
   await pressButton(phone, /^Download Long body scan/);
   await getTrackRow(phone, 'Short body scan').click();

@@ -12,7 +12,7 @@ import { setSystemFont } from '../rig/fonts';
 import { importFile } from '../rig/journal';
 import { waitForLayout } from '../rig/layout';
 import { openTab } from '../rig/phone';
-import { createTourCode, TOUR_TIME } from '../rig/tour';
+import { createSampleGroupCode, WEEK_3_TIME } from '../rig/sampleGroup';
 
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'docs', 'images', 'app.png');
 const MAX_FILE_BYTES = 400_000;
@@ -50,8 +50,8 @@ async function importSampleJournal(phone: Page, courseId: string) {
 }
 
 test("the README's picture of the app", async ({ backend, openPhone }) => {
-  const code = await createTourCode(backend);
-  const phone = await openPhone({ code, time: TOUR_TIME, deviceScaleFactor: 2 });
+  const code = await createSampleGroupCode(backend);
+  const phone = await openPhone({ code, time: WEEK_3_TIME, deviceScaleFactor: 2 });
   const devTools = await phone.context().newCDPSession(phone);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 24, bottom: 8 } });
   await phone.reload();

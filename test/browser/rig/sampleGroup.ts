@@ -1,10 +1,10 @@
 import type { Backend } from './backend';
 
-/** A morning in week 3 of the tour's group. */
-export const TOUR_TIME = '2027-01-20T10:00:00Z';
+/** A morning in week 3 of the sample group. */
+export const WEEK_3_TIME = '2027-01-20T10:00:00Z';
 
 /** The group meets on Tuesdays from 5 January 2027, with a break after week 5. */
-export async function createTourGroup({ factory, course }: Backend) {
+export async function createSampleGroup({ factory, course }: Backend) {
   const group = await factory.createGroup({
     courseId: course.id,
     startDate: '2027-01-05',
@@ -23,6 +23,6 @@ export async function createTourGroup({ factory, course }: Backend) {
   return group;
 }
 
-export async function createTourCode(backend: Backend) {
-  return backend.createCode({ groupId: (await createTourGroup(backend)).id });
+export async function createSampleGroupCode(backend: Backend) {
+  return backend.createCode({ groupId: (await createSampleGroup(backend)).id });
 }
