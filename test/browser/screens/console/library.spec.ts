@@ -1,3 +1,6 @@
+import { importPack } from '@stillpond/server/features/packs/importPack';
+import { STARTER_PACK_DIRECTORY } from '@stillpond/server/paths';
+
 import { enterScript, getTextbox, stopAfterBeep, uploadFixtures } from '../../console/actions';
 import { pressButton } from '../../rig/controls';
 import { test } from '../../rig/fixtures';
@@ -14,7 +17,11 @@ const LISTS = [
   { resource: 'resources', listText: 'New resource', formText: 'Web address' },
 ];
 
-test('the starter library', async ({ consolePage: page }) => {
+test('the starter library', async ({ emptyBackend: server, openConsole }) => {
+  // On the shared backend, each list's first row would depend on the tests that ran before.
+  await importPack(server, STARTER_PACK_DIRECTORY);
+  const page = await openConsole({ server });
+
   for (const { resource, listText, formText } of LISTS) {
     await checkRoute(page, resource, `/${resource}`, listText);
     await page.getByRole('table').getByRole('link').first().click();
