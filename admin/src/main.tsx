@@ -9,7 +9,9 @@ import { createRoot } from 'react-dom/client';
 import { App } from './App';
 
 const rootElement = document.getElementById('root');
-if (!rootElement) throw new Error('index.html has no element with id "root"');
+if (!rootElement) {
+  throw new Error('index.html has no element with id "root"');
+}
 
 createRoot(rootElement).render(
   <StrictMode>

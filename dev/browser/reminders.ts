@@ -18,11 +18,11 @@ export function createBrowserReminder({ id, title, body }: ReminderDefinition): 
     if (!ringTime || ringTime.getTime() - Date.now() > MAX_DELAY_MS) {
       return;
     }
-    const ring = (): void => {
+    const showNotification = (): void => {
       new Notification(title, { body, tag: id });
       scheduleNextRing(ringTime, time, days);
     };
-    timeoutIds.set(id, window.setTimeout(ring, ringTime.getTime() - Date.now()));
+    timeoutIds.set(id, window.setTimeout(showNotification, ringTime.getTime() - Date.now()));
   }
 
   return {

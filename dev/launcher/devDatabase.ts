@@ -34,7 +34,9 @@ async function assertNotProduction({ databaseUrl, secretKey }: Config): Promise<
         'A server with a real SECRET_KEY has used this database: set DATABASE_URL to another for development.',
       );
     }
-    if (getErrorCode(error) !== UNDEFINED_TABLE) throw error;
+    if (getErrorCode(error) !== UNDEFINED_TABLE) {
+      throw error;
+    }
   } finally {
     await db.destroy();
   }

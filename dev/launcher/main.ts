@@ -35,9 +35,13 @@ async function launchDevServers(): Promise<void> {
 
   watchers.startServer(settings);
   watchers.startConsole();
-  if (hasApp) watchers.startApp(ports);
+  if (hasApp) {
+    watchers.startApp(ports);
+  }
   await waitForUrl(`http://127.0.0.1:${ports.api}/admin/`);
-  if (hasApp) await waitForUrl(`http://127.0.0.1:${ports.app}/status`);
+  if (hasApp) {
+    await waitForUrl(`http://127.0.0.1:${ports.app}/status`);
+  }
   printSummary(ports, hasApp);
 }
 

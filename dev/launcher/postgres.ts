@@ -32,7 +32,9 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
   try {
     await executeStatement(url, 'select 1');
   } catch (error) {
-    if (!isUnknownDatabase(error)) throw error;
+    if (!isUnknownDatabase(error)) {
+      throw error;
+    }
     await copyDatabase(EMPTY_TEMPLATE_NAME, getDatabaseName(url));
   }
 }

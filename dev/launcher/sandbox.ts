@@ -25,7 +25,9 @@ export interface Sandbox extends Pick<Server, 'db' | 'media' | 'clock' | 'config
 /** Copies the migrated database named `template`, or else migrates an empty one. */
 export async function createSandbox(template?: string): Promise<Sandbox> {
   const database = await createTemporaryDatabase(template);
-  if (template === undefined) await migrateDatabase(database.url);
+  if (template === undefined) {
+    await migrateDatabase(database.url);
+  }
   const db = createDatabase(database.url);
   const media = await MediaStore.open(await mkdtemp(path.join(tmpdir(), 'stillpond-media-')));
   const mailbox = await new Mailbox().start();

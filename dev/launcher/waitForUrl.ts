@@ -7,7 +7,9 @@ export async function waitForUrl(url: string, signal?: AbortSignal): Promise<voi
   for (;;) {
     const response = await fetch(url).catch(() => null);
     await response?.body?.cancel();
-    if (response?.ok) return;
+    if (response?.ok) {
+      return;
+    }
     await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
   }
 }

@@ -39,7 +39,9 @@ export class Watchers {
   async stop(): Promise<void> {
     this.isStopping = true;
     const exits = [...this.children].map((child) => once(child, 'exit'));
-    for (const child of this.children) child.kill();
+    for (const child of this.children) {
+      child.kill();
+    }
     await Promise.all(exits);
   }
 
@@ -56,12 +58,16 @@ export class Watchers {
     this.children.add(child);
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (chunk: Buffer) => {
-        if (!this.isStopping) process.stdout.write(chunk);
+        if (!this.isStopping) {
+          process.stdout.write(chunk);
+        }
       });
     }
     child.on('exit', () => {
       this.children.delete(child);
-      if (!this.isStopping) this.onExit(tool);
+      if (!this.isStopping) {
+        this.onExit(tool);
+      }
     });
   }
 }

@@ -22,7 +22,9 @@ async function renderLibrary(): Promise<void> {
 }
 
 function formatError(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
+  if (!(error instanceof Error)) {
+    return String(error);
+  }
   return error.cause ? `${error.message}\n  ${formatError(error.cause)}` : error.message;
 }
 

@@ -14,7 +14,9 @@ export interface AudioMeasurements {
 export function parseMeasurements(log: string): AudioMeasurements {
   const loudness = /Integrated loudness:\s+I:\s+(-?[\d.]+) LUFS/.exec(log)?.[1];
   const duration = /Duration: (\d+:\d+:\d+)/.exec(log)?.[1];
-  if (!loudness || !duration) throw new Error(`ffmpeg reported no loudness or duration:\n${log}`);
+  if (!loudness || !duration) {
+    throw new Error(`ffmpeg reported no loudness or duration:\n${log}`);
+  }
 
   const silences = [...log.matchAll(/silence_duration: ([\d.]+)/g)];
   const longestSilenceSec = Math.max(0, ...silences.map((match) => Number(match[1])));

@@ -23,7 +23,9 @@ export async function runJobs(jobs: RenderJob[], options: RunJobsOptions): Promi
   for (const job of jobs) {
     const outputPath = path.join(options.outputDirectory, job.outputName);
     const inputHash = createHash('sha256').update(JSON.stringify(job.inputs)).digest('hex');
-    if (manifest[job.outputName] === inputHash && existsSync(outputPath)) continue;
+    if (manifest[job.outputName] === inputHash && existsSync(outputPath)) {
+      continue;
+    }
 
     const summary = await runJob(job, outputPath);
     manifest[job.outputName] = inputHash;
@@ -49,7 +51,9 @@ async function runJob(job: RenderJob, outputPath: string): Promise<string> {
 }
 
 async function readManifest(manifestPath: string): Promise<Manifest> {
-  if (!existsSync(manifestPath)) return {};
+  if (!existsSync(manifestPath)) {
+    return {};
+  }
   return JSON.parse(await readFile(manifestPath, 'utf8')) as Manifest;
 }
 

@@ -25,7 +25,9 @@ export async function loadTrackJobs(trackDirectory: string): Promise<RenderJob[]
   for (const fileName of fileNames) {
     try {
       const job = createTrackJob(await readFile(path.join(trackDirectory, fileName), 'utf8'));
-      if (job) jobs.push(job);
+      if (job) {
+        jobs.push(job);
+      }
     } catch (error) {
       throw new Error(`Cannot parse ${fileName}`, { cause: error });
     }
@@ -36,11 +38,17 @@ export async function loadTrackJobs(trackDirectory: string): Promise<RenderJob[]
 /** Returns null for a track recorded by a person, whose audio must not be overwritten. */
 export function createTrackJob(source: string): RenderJob | null {
   const frontMatter = FRONT_MATTER_PATTERN.exec(source)?.[1];
-  if (!frontMatter) throw new Error('Expected YAML front matter between two "---" lines.');
+  if (!frontMatter) {
+    throw new Error('Expected YAML front matter between two "---" lines.');
+  }
 
   const result = frontMatterSchema.safeParse(parseYaml(frontMatter));
-  if (!result.success) throw new Error(z.prettifyError(result.error));
-  if (!result.data.syntheticVoice) return null;
+  if (!result.success) {
+    throw new Error(z.prettifyError(result.error));
+  }
+  if (!result.data.syntheticVoice) {
+    return null;
+  }
 
   // Keeping the front matter's line breaks makes error line numbers match the file.
   const script = source.replace(FRONT_MATTER_PATTERN, (match) => match.replace(/[^\n]/g, ''));

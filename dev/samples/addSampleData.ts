@@ -25,7 +25,9 @@ export async function addSampleData(config: Config): Promise<void> {
   try {
     // Repeating the import restores the media files when a new clone finds an existing database.
     await importPack({ ...context, db }, STARTER_PACK_DIRECTORY);
-    if (await isInUse(db)) return;
+    if (await isInUse(db)) {
+      return;
+    }
     await db.transaction().execute((transaction) => addPeople({ ...context, db: transaction }));
   } finally {
     await db.destroy();

@@ -32,7 +32,9 @@ interface Placement {
 /** Adds members of the sample group, who cannot sign in, with their posts and messages. */
 export async function addSampleCommunity(context: Context): Promise<void> {
   const people = await addPeople(context);
-  for (const thread of SAMPLE_THREADS) await addThread(context, people, thread);
+  for (const thread of SAMPLE_THREADS) {
+    await addThread(context, people, thread);
+  }
   for (const { sender, hoursAgo, ...fields } of SAMPLE_MESSAGES) {
     await new Factory(context).createContactMessage({
       ...fields,

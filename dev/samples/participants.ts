@@ -35,7 +35,9 @@ export async function addSampleParticipants(
     const sharer = { installId: await admitInstall(db, randomUUID(), codeId), memberId: null };
     for (const [weekIndex, entries] of FIGURES_BY_WEEK.entries()) {
       const figures = entries[index % entries.length];
-      if (!figures) continue;
+      if (!figures) {
+        continue;
+      }
       await shareReview(
         { db, now, sharer, groupId },
         { ...figures, courseId, week: weekIndex + 1 },

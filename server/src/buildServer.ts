@@ -9,8 +9,8 @@ import { registerGroupRoutes } from './features/groups/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerLibraryRoutes } from './features/library/routes';
 import { registerMediaRoutes } from './features/media/routes';
-import { registerOverviewRoutes } from './features/overview/routes';
 import { registerOpenApiRoutes } from './features/openApi/routes';
+import { registerOverviewRoutes } from './features/overview/routes';
 import { registerProviderRoutes } from './features/provider/routes';
 import { registerReviewRoutes } from './features/reviews/routes';
 import { registerSettingsRoutes } from './features/settings/routes';
@@ -54,6 +54,8 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   const catalog = new Catalog(server);
 
   registerMailDelivery(server, mailer);
-  for (const registerFeature of FEATURES) await registerFeature(server, catalog);
+  for (const registerFeature of FEATURES) {
+    await registerFeature(server, catalog);
+  }
   return server;
 }

@@ -17,9 +17,13 @@ export async function sendHttpRequest<Body>(options: HttpOptions): Promise<Body>
     const response = await axios.request<Body>({ timeout: REQUEST_TIMEOUT_MS, ...config });
     return response.data;
   } catch (cause) {
-    if (isCancel(cause) || !isAxiosError(cause)) throw cause;
+    if (isCancel(cause) || !isAxiosError(cause)) {
+      throw cause;
+    }
     const error = new ApiError(cause);
-    if (!renewsSession || !hasErrorCode(error, 'unauthenticated')) throw error;
+    if (!renewsSession || !hasErrorCode(error, 'unauthenticated')) {
+      throw error;
+    }
     await waitForSessionRenewal();
     return sendHttpRequest(options);
   }

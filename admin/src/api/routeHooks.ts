@@ -32,7 +32,9 @@ export function useRouteMutation<R extends Route>(
   return useMutation({
     mutationFn: (input: RouteInput<R>) => sendRequest(route, input),
     onSuccess: () => {
-      if (doneMessage) notify(doneMessage);
+      if (doneMessage) {
+        notify(doneMessage);
+      }
       void queryClient.invalidateQueries();
     },
   });

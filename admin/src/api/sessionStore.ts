@@ -8,7 +8,9 @@ export function waitForSessionRenewal(): Promise<void> {
   useSessionStore.setState({ isExpired: true });
   return new Promise((resolve) => {
     const unsubscribe = useSessionStore.subscribe(({ isExpired }) => {
-      if (isExpired) return;
+      if (isExpired) {
+        return;
+      }
       unsubscribe();
       resolve();
     });

@@ -27,7 +27,9 @@ export async function uploadFile(
   { onProgress, signal }: UploadOptions,
 ): Promise<Upload> {
   const { maxBytes, tooLargeMessage } = UPLOAD_LIMITS[kind];
-  if (file.size > maxBytes) throw new UserFacingError(tooLargeMessage);
+  if (file.size > maxBytes) {
+    throw new UserFacingError(tooLargeMessage);
+  }
 
   const data = new FormData();
   data.append('file', file);

@@ -26,6 +26,8 @@ async function fetchAllRecords<Item extends RaRecord>(
       sort: { field: sortField, order: 'ASC' },
     });
     records.push(...data);
-    if (data.length < MAX_ADMIN_PAGE_SIZE) return records;
+    if (data.length < MAX_ADMIN_PAGE_SIZE) {
+      return records;
+    }
   }
 }

@@ -11,7 +11,9 @@ export function AudioPlayer({ label, source }: AudioPlayerProps): ReactElement {
   const audioRef = useRef<HTMLAudioElement>(null);
 
   useEffect(() => {
-    if (typeof source === 'string' || !audioRef.current) return undefined;
+    if (typeof source === 'string' || !audioRef.current) {
+      return undefined;
+    }
     const objectUrl = URL.createObjectURL(source);
     audioRef.current.src = objectUrl;
     return () => URL.revokeObjectURL(objectUrl);

@@ -11,7 +11,11 @@ interface QueryResultProps<Data> {
 
 /** Renders a query's data, or else its loading or retry state. */
 export function QueryResult<Data>({ query, children }: QueryResultProps<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
-  if (query.isError) return <RetryState error={query.error} onRetry={query.refetch} />;
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  if (query.isError) {
+    return <RetryState error={query.error} onRetry={query.refetch} />;
+  }
   return <LoadingState />;
 }

@@ -1,5 +1,5 @@
-import { PatrickHand_400Regular } from '@expo-google-fonts/patrick-hand/400Regular';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { PatrickHand_400Regular } from '@expo-google-fonts/patrick-hand/400Regular';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';

@@ -51,23 +51,35 @@ function splitLines(text: string): string[] {
 }
 
 function parseLine(line: string, lineNumber: number): ScriptStep {
-  if (!CUE_ATTEMPT_PATTERN.test(line)) return { type: 'speech', text: line };
-  if (BELL_PATTERN.test(line)) return { type: 'bell' };
+  if (!CUE_ATTEMPT_PATTERN.test(line)) {
+    return { type: 'speech', text: line };
+  }
+  if (BELL_PATTERN.test(line)) {
+    return { type: 'bell' };
+  }
 
   const durationSec = parseDurationSec(PAUSE_PATTERN.exec(line)?.[1]?.trim() ?? '');
-  if (durationSec === null) throw new ScriptSyntaxError(lineNumber, line);
+  if (durationSec === null) {
+    throw new ScriptSyntaxError(lineNumber, line);
+  }
   return { type: 'pause', durationSec };
 }
 
 function parseDurationSec(text: string): number | null {
   const secondsMatch = SECONDS_PATTERN.exec(text);
-  if (secondsMatch) return Number(secondsMatch[1]);
+  if (secondsMatch) {
+    return Number(secondsMatch[1]);
+  }
 
   const minutesMatch = MINUTES_PATTERN.exec(text);
-  if (minutesMatch) return Number(minutesMatch[1]) * 60;
+  if (minutesMatch) {
+    return Number(minutesMatch[1]) * 60;
+  }
 
   const clockMatch = CLOCK_PATTERN.exec(text);
-  if (clockMatch) return Number(clockMatch[1]) * 60 + Number(clockMatch[2]);
+  if (clockMatch) {
+    return Number(clockMatch[1]) * 60 + Number(clockMatch[2]);
+  }
 
   return null;
 }

@@ -36,7 +36,9 @@ export function postponeClass(
   week: number,
 ): { startDate: Day; breaks: Day[] } {
   const { startDate, breaks } = schedule;
-  if (week === 1) return { startDate: getClassDay(schedule, 2), breaks: [...breaks] };
+  if (week === 1) {
+    return { startDate: getClassDay(schedule, 2), breaks: [...breaks] };
+  }
   return { startDate, breaks: [...breaks, getClassDay(schedule, week)].sort() };
 }
 

@@ -40,7 +40,9 @@ async function createOwner(address: string, options: CreateOwnerOptions): Promis
 
 function parseInput<Value>(label: string, schema: z.ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input);
-  if (result.success) return result.data;
+  if (result.success) {
+    return result.data;
+  }
   throw new OperatorError(
     `${label}: ${result.error.issues.map(({ message }) => message).join(' ')}`,
   );

@@ -28,7 +28,9 @@ async function runImport(directory: string): Promise<void> {
   printLine(
     `Imported ${name}: ${createdCount} added, ${updatedCount} updated, ${keptCount} left as they were.`,
   );
-  if (notice) printLine(notice);
+  if (notice) {
+    printLine(notice);
+  }
 }
 
 async function runExport(directory: string): Promise<void> {

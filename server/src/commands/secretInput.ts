@@ -4,7 +4,9 @@ import promptForPassword from '@inquirer/password';
 
 /** Prompts in a terminal, and otherwise reads the first line of standard input. */
 export async function readSecretInput(message: string): Promise<string> {
-  if (process.stdin.isTTY) return promptForPassword({ message, mask: true });
+  if (process.stdin.isTTY) {
+    return promptForPassword({ message, mask: true });
+  }
   const [firstLine = ''] = (await text(process.stdin)).split(/\r?\n/);
   return firstLine;
 }

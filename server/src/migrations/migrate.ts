@@ -38,7 +38,9 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
       await sql`select pg_advisory_xact_lock(hashtext('migrate'))`.execute(lockTransaction);
       await migrateJobQueue(databaseUrl);
       const { error } = await new Migrator({ db, provider }).migrateToLatest();
-      if (error instanceof Error) throw error;
+      if (error instanceof Error) {
+        throw error;
+      }
     });
   } finally {
     await db.destroy();

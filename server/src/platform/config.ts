@@ -114,7 +114,9 @@ export function parseSettings<Name extends SettingName>(
     }
     return [name, result.data];
   });
-  if (problems.length > 0) throw new OperatorError(problems.join('\n'));
+  if (problems.length > 0) {
+    throw new OperatorError(problems.join('\n'));
+  }
   return Object.fromEntries(entries) as Pick<Settings, Name>;
 }
 

@@ -10,7 +10,9 @@ export function exitWithError(error: unknown): never {
 }
 
 function describeError(error: unknown): string {
-  if (error instanceof OperatorError || error instanceof ApiError) return error.message;
+  if (error instanceof OperatorError || error instanceof ApiError) {
+    return error.message;
+  }
   // A failed system call's message names the path and the cause, and its stack adds nothing.
   const isSystemError = error instanceof Error && 'syscall' in error;
   return describeConnectionFailure(error) ?? (isSystemError ? error.message : inspect(error));

@@ -38,7 +38,9 @@ function serializeRequest(request: FastifyRequest): { method: string; url?: stri
 
 /** Leaves the message out, because parsers and drivers quote their input in it. */
 function serializeError(error: unknown): LoggedError {
-  if (!(error instanceof Error)) return { type: typeof error, message: '', stack: '' };
+  if (!(error instanceof Error)) {
+    return { type: typeof error, message: '', stack: '' };
+  }
   const frames = (error.stack ?? '')
     .split('\n')
     .slice(error.message.split('\n').length)

@@ -41,7 +41,9 @@ export async function consumeAttempt(
     )
     .returning(['attemptCount', 'expiresAt'])
     .executeTakeFirstOrThrow();
-  if (attemptCount > throttle.limit) throw createRateLimitError(expiresAt, now);
+  if (attemptCount > throttle.limit) {
+    throw createRateLimitError(expiresAt, now);
+  }
 }
 
 /** Throws like `consumeAttempt`, but counts nothing. For throttles that count failures only. */
@@ -58,7 +60,9 @@ export async function assertAttemptsRemain(
     .where('attemptCount', '>=', throttle.limit)
     .where('expiresAt', '>', now)
     .executeTakeFirst();
-  if (fullWindow) throw createRateLimitError(fullWindow.expiresAt, now);
+  if (fullWindow) {
+    throw createRateLimitError(fullWindow.expiresAt, now);
+  }
 }
 
 /** Returns one consumed attempt, so that a success costs nothing. */

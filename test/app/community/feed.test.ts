@@ -25,7 +25,9 @@ test('the guidelines are accepted once', async () => {
 
 test('the end of the feed loads the next page', async () => {
   const app = await renderMemberApp();
-  for (const index of [1, 2, 3, 4]) app.community.saveThread({ title: `Thread ${index}` });
+  for (const index of [1, 2, 3, 4]) {
+    app.community.saveThread({ title: `Thread ${index}` });
+  }
 
   await app.navigate('Community');
 

@@ -59,7 +59,9 @@ test('a reconnect catches up on replies, edits and removals, across pages', asyn
 
   saveReply('Edited', { id: editedReply.id });
   server.community.replies.delete(removedReply.id);
-  for (const body of ['A', 'B', 'C']) saveReply(body);
+  for (const body of ['A', 'B', 'C']) {
+    saveReply(body);
+  }
   await jest.advanceTimersToNextTimerAsync();
   await emitMessage({ type: 'subscribed' });
 

@@ -111,7 +111,9 @@ test('markup and script in any field show as text in the app and the console', a
   await openThread(phone, title);
   await sendReply(phone, reply);
   await expect(phone.getByRole('textbox', { name: `Reply as ${displayName}` })).toBeEmpty();
-  for (const text of [title, body, reply]) await expect(getVisibleText(phone, text)).toBeVisible();
+  for (const text of [title, body, reply]) {
+    await expect(getVisibleText(phone, text)).toBeVisible();
+  }
 
   await consolePage.getByRole('link', { name: 'Community' }).click();
   await consolePage.getByRole('link', { name: title }).click();
@@ -131,5 +133,7 @@ test('markup and script in any field show as text in the app and the console', a
   await sendMessage(phone, message);
   await answerMessage(consolePage, message, answer);
   await pressButton(phone, 'Refresh');
-  for (const text of [message, answer]) await expect(getVisibleText(phone, text)).toBeVisible();
+  for (const text of [message, answer]) {
+    await expect(getVisibleText(phone, text)).toBeVisible();
+  }
 });

@@ -4,8 +4,8 @@ import { LIMITS } from '@stillpond/contract/limits';
 import { pressButton } from '../rig/controls';
 import { test } from '../rig/fixtures';
 import { joinWithCode, openTab } from '../rig/phone';
-import { checkScreen } from '../rig/screens';
 import { WEEK_3_TIME } from '../rig/sampleGroup';
+import { checkScreen } from '../rig/screens';
 
 const LONG_TITLE = 'Befriending uncomfortable sensations with wholehearted curiosity, '
   .repeat(4)

@@ -1,8 +1,8 @@
 import { pressButton } from '../rig/controls';
 import { test } from '../rig/fixtures';
 import { setPhoneTime } from '../rig/phone';
-import { checkScreen } from '../rig/screens';
 import { createSampleGroup, WEEK_3_TIME } from '../rig/sampleGroup';
+import { checkScreen } from '../rig/screens';
 
 test('Home before, during and after the course, and a week', async ({ backend, openPhone }) => {
   const { factory } = backend;

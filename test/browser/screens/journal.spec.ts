@@ -4,8 +4,8 @@ import { createSampleJournal } from '../../fakeServer/sampleJournal';
 import { pressButton } from '../rig/controls';
 import { expect, test as baseTest } from '../rig/fixtures';
 import { EMPTY_JOURNAL_TEXT, getNoteField, importFile, openJournalView } from '../rig/journal';
-import { checkScreen } from '../rig/screens';
 import { createSampleGroupCode, WEEK_3_TIME } from '../rig/sampleGroup';
+import { checkScreen } from '../rig/screens';
 
 const test = baseTest.extend({
   async phone({ backend, openPhone }, use) {

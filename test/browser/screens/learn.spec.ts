@@ -1,8 +1,8 @@
 import { pressButton } from '../rig/controls';
 import { test } from '../rig/fixtures';
 import { openTab } from '../rig/phone';
-import { checkScreen } from '../rig/screens';
 import { createSampleGroupCode, WEEK_3_TIME } from '../rig/sampleGroup';
+import { checkScreen } from '../rig/screens';
 
 test('Learn', async ({ backend, openPhone }) => {
   const phone = await openPhone({ code: await createSampleGroupCode(backend), time: WEEK_3_TIME });

@@ -1,8 +1,8 @@
 import { pressButton } from '../rig/controls';
 import { test } from '../rig/fixtures';
 import { openTab } from '../rig/phone';
-import { checkScreen } from '../rig/screens';
 import { createSampleGroupCode, WEEK_3_TIME } from '../rig/sampleGroup';
+import { checkScreen } from '../rig/screens';
 
 test('More, help, Resources, Events and Settings', async ({ backend, openPhone }) => {
   const code = await createSampleGroupCode(backend);

@@ -2,8 +2,8 @@ import { pressButton } from '../rig/controls';
 import { expect, test } from '../rig/fixtures';
 import { openTab } from '../rig/phone';
 import { getTrackRow, readAudioPosition, speedUpAudio } from '../rig/practice';
-import { checkScreen } from '../rig/screens';
 import { WEEK_3_TIME } from '../rig/sampleGroup';
+import { checkScreen } from '../rig/screens';
 
 test('talks, the timer and downloads', async ({ phone }) => {
   await openTab(phone, 'Practice');

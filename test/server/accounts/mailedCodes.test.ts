@@ -69,7 +69,9 @@ test('five wrong guesses end a code', async () => {
 
 test('asking for new codes does not give unlimited guesses', async () => {
   const { email } = await signInAsMember(server);
-  for (let count = 0; count < 6; count += 1) await guessFiveTimes(await receiveCode(email));
+  for (let count = 0; count < 6; count += 1) {
+    await guessFiveTimes(await receiveCode(email));
+  }
 
   expect((await verifyCode(await receiveCode(email))).errorCode).toBe('rate_limited');
 });
@@ -103,7 +105,9 @@ test('wrong guesses get the same responses for an unknown address as for a membe
 
 test('one address can be sent ten codes an hour', async () => {
   const email = `${randomUUID()}@example.org`;
-  for (let count = 0; count < 10; count += 1) await requestCode(email);
+  for (let count = 0; count < 10; count += 1) {
+    await requestCode(email);
+  }
 
   expect((await requestCode(email)).errorCode).toBe('rate_limited');
 });

@@ -141,11 +141,11 @@ describe('resetting the password', () => {
     const code = await takeMailedCode(server, member.email);
     const submitReset = (password: string) =>
       stranger.send(accountRoutes.resetPassword, { body: { challengeId, code, password } });
-    return { member, reset };
+    return { member, submitReset };
   }
 
   test('replaces the old password', async () => {
-    const { member, reset } = await startReset();
+    const { member, submitReset } = await startReset();
 
     await submitReset(NEW_PASSWORD);
 
@@ -154,7 +154,7 @@ describe('resetting the password', () => {
   });
 
   test('ends the other sign-ins, and tells the member by mail', async () => {
-    const { member, reset } = await startReset();
+    const { member, submitReset } = await startReset();
 
     await submitReset(NEW_PASSWORD);
 
@@ -163,7 +163,7 @@ describe('resetting the password', () => {
   });
 
   test('keeps the code usable after a weak password', async () => {
-    const { reset } = await startReset();
+    const { submitReset } = await startReset();
 
     expect((await submitReset('aaaaaaaa')).errorCode).toBe('weak_password');
     expect((await submitReset(NEW_PASSWORD)).status).toBe(200);

@@ -61,7 +61,9 @@ test.each(routesWithInput)('$method $path serves or clearly refuses any input', 
     const text = await response.text();
 
     expect(response.status, server.logLines.at(-1)).toBeLessThan(500);
-    if (!response.ok) errorResponseSchema.parse(JSON.parse(text));
+    if (!response.ok) {
+      errorResponseSchema.parse(JSON.parse(text));
+    }
   });
 
   await fc.assert(property, { seed: SEED, numRuns, endOnFailure: true });

@@ -33,7 +33,9 @@ export function corruptSometimes(arbitrary: fc.Arbitrary<unknown>) {
 
 function replacePart(value: unknown, [index, ...path]: number[], replacement: unknown): unknown {
   const keys = typeof value === 'object' && value !== null ? Object.keys(value) : [];
-  if (index === undefined || keys.length === 0) return replacement;
+  if (index === undefined || keys.length === 0) {
+    return replacement;
+  }
   const key = keys[index % keys.length];
   const copy = Array.isArray(value) ? [...value] : { ...value };
   return Object.assign(copy, { [key]: replacePart(value[key], path, replacement) });
@@ -46,9 +48,15 @@ function buildArbitrary(
 ): fc.Arbitrary<unknown> {
   const buildChild = (child: JsonSchema, name = field) => buildArbitrary(child, name, knownValues);
   const alternatives = schema.anyOf ?? schema.oneOf;
-  if (alternatives) return fc.oneof(...alternatives.map((alternative) => buildChild(alternative)));
-  if ('const' in schema) return fc.constant(schema.const);
-  if (schema.enum) return fc.constantFrom(...schema.enum);
+  if (alternatives) {
+    return fc.oneof(...alternatives.map((alternative) => buildChild(alternative)));
+  }
+  if ('const' in schema) {
+    return fc.constant(schema.const);
+  }
+  if (schema.enum) {
+    return fc.constantFrom(...schema.enum);
+  }
 
   switch (schema.type) {
     case 'object': {

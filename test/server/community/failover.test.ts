@@ -44,7 +44,9 @@ test('after one of two processes is killed, its readers have every reply exactly
   await author.call(replyRoutes.update, { params: firstReplies[0]!, body: { body: 'Edited' } });
   await author.call(replyRoutes.remove, { params: firstReplies[1]! });
   // Replies keep arriving before, during and after each reconnect.
-  for (let index = 0; index < 60; index += 1) await postReply(author, thread, { body: `${index}` });
+  for (let index = 0; index < 60; index += 1) {
+    await postReply(author, thread, { body: `${index}` });
+  }
 
   const replies = await listReplies(reader, thread);
   expect(replies).toHaveLength(61);

@@ -52,7 +52,9 @@ export function signInAsMembers(server: TestServer, count: number) {
 /** Returns the reporters. */
 export async function hideByReports(server: TestServer, post: PostReference) {
   const reporters = await signInAsMembers(server, 3);
-  for (const reporter of reporters) await reportPost(reporter, post);
+  for (const reporter of reporters) {
+    await reportPost(reporter, post);
+  }
   return reporters;
 }
 

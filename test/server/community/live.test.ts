@@ -5,8 +5,8 @@ import { moderationRoutes } from '@stillpond/contract/routes/admin/moderation';
 import { replyRoutes } from '@stillpond/contract/routes/community';
 import { CLOSE_CODES, HEARTBEAT_INTERVAL_MS } from '@stillpond/contract/routes/live';
 import { MAX_SOCKETS_PER_MEMBER } from '@stillpond/server/features/community/live/subscriptions';
-import { issueToken } from '@stillpond/server/platform/auth/tokens';
 import { hashPassword } from '@stillpond/server/platform/auth/passwords';
+import { issueToken } from '@stillpond/server/platform/auth/tokens';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 

@@ -46,7 +46,9 @@ describe('reports', () => {
   test('two accounts leave the post in the feed', async () => {
     const thread = await postThread(author);
 
-    for (const reporter of await signInAsMembers(server, 2)) await reportPost(reporter, thread);
+    for (const reporter of await signInAsMembers(server, 2)) {
+      await reportPost(reporter, thread);
+    }
 
     expect(await listFeedIds(reader)).toContain(thread.id);
   });
@@ -128,7 +130,9 @@ describe('the report queue', () => {
     const reporters = await hideByReports(server, thread);
     await restorePost(thread);
 
-    for (const reporter of [...reporters, reader]) await reportPost(reporter, thread);
+    for (const reporter of [...reporters, reader]) {
+      await reportPost(reporter, thread);
+    }
 
     expect(await getThread(reader, thread)).toMatchObject({ status: 'visible', reportCount: 1 });
   });
@@ -139,7 +143,9 @@ describe('the report queue', () => {
     await restorePost(thread);
     await editThread(thread, 'Something worse');
 
-    for (const reporter of reporters) await reportPost(reporter, thread);
+    for (const reporter of reporters) {
+      await reportPost(reporter, thread);
+    }
 
     expect((await getThread(author, thread)).status).toBe('hidden');
   });

@@ -55,11 +55,15 @@ describe('when the database connections are cut', () => {
       };
       await expect.poll(sendNote).toBe(200);
       const acknowledgedCount = acknowledgedIds.push(note.id);
-      if (acknowledgedCount % WRITES_BETWEEN_CUTS === 0) await deployment.cutConnections();
+      if (acknowledgedCount % WRITES_BETWEEN_CUTS === 0) {
+        await deployment.cutConnections();
+      }
     }
 
     async function runWriter() {
-      for (const note of Array.from({ length: NOTES_PER_WRITER }, buildNote)) await writeNote(note);
+      for (const note of Array.from({ length: NOTES_PER_WRITER }, buildNote)) {
+        await writeNote(note);
+      }
     }
 
     await Promise.all(Array.from({ length: WRITER_COUNT }, runWriter));

@@ -169,8 +169,11 @@ test('under any edits and withdrawals, the view changes only by five new people'
     for (const { guestIndex, figures } of actions) {
       const guest = guests[guestIndex]!;
       await (figures ? group.shareReview(guest, figures) : group.withdrawReview(guest));
-      if (!figures) pendingDays.delete(guestIndex);
-      else if (!countedDays.has(guestIndex)) pendingDays.set(guestIndex, figures.daysPractised);
+      if (!figures) {
+        pendingDays.delete(guestIndex);
+      } else if (!countedDays.has(guestIndex)) {
+        pendingDays.set(guestIndex, figures.daysPractised);
+      }
 
       const view = await group.getSummaries();
       if (pendingDays.size < 5) {

@@ -86,7 +86,9 @@ export function replaceInFile(file: keyof typeof TEXT_FILES, oldText: string, ne
 
 export async function clearLibrary({ db, media }: TestServer) {
   const files = await db.selectFrom('mediaFiles').select('key').execute();
-  for (const { key } of files) await media.remove(key);
+  for (const { key } of files) {
+    await media.remove(key);
+  }
   await sql`
     delete from tracks; delete from readings; delete from blog_posts; delete from wisdom_items;
     delete from resources; delete from courses; delete from media_files; delete from pack_entries

@@ -42,7 +42,9 @@ describe.each(courses)('with a code for $name alone, every day', async ({ id, we
 
   /** Undefined for a track that this code cannot play. */
   function getDurationSec(practice: Practice) {
-    if (practice.kind === 'unguided') return practice.minutes * 60;
+    if (practice.kind === 'unguided') {
+      return practice.minutes * 60;
+    }
     return tracks.find((track) => track.id === practice.trackId)?.durationSec;
   }
 

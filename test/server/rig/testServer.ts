@@ -48,7 +48,9 @@ export async function startTestServer(overrides: Settings = {}, templateDatabase
     },
 
     async runSweeps() {
-      for (const sweep of instance.jobs.sweeps.values()) await sweep();
+      for (const sweep of instance.jobs.sweeps.values()) {
+        await sweep();
+      }
     },
 
     async stop() {

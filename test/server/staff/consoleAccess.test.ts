@@ -38,7 +38,9 @@ async function listExceptions(client: TestClient, routes: Route[], expectedStatu
   const exceptions = [];
   for (const route of routes) {
     const { status } = await sendToRoute(client, route);
-    if (status !== expectedStatus) exceptions.push(`${route.method} ${route.path}: ${status}`);
+    if (status !== expectedStatus) {
+      exceptions.push(`${route.method} ${route.path}: ${status}`);
+    }
   }
   return exceptions;
 }
@@ -110,7 +112,9 @@ describe('journal text', () => {
     const ids = [];
     for (const { name, schema, columns } of await server.db.introspection.getTables()) {
       const hasId = columns.some((column) => column.name === 'id' && column.dataType === 'uuid');
-      if (schema !== 'public' || !hasId) continue;
+      if (schema !== 'public' || !hasId) {
+        continue;
+      }
       const query = sql<{ id: string }>`select id from ${sql.table(name)} limit 1`;
       ids.push(...(await query.execute(server.db)).rows.map(({ id }) => id));
     }

@@ -35,7 +35,9 @@ describe('logging in', () => {
 
   test('is blocked for fifteen minutes after ten wrong passwords', async () => {
     const { email } = await createStaff();
-    for (let attempt = 0; attempt < 10; attempt += 1) await logIn(server, email, 'wrong');
+    for (let attempt = 0; attempt < 10; attempt += 1) {
+      await logIn(server, email, 'wrong');
+    }
     expect((await logIn(server, email)).errorCode).toBe('rate_limited');
     server.clock.advance(15 * MINUTE_MS);
     expect((await logIn(server, email)).status).toBe(200);

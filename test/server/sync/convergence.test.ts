@@ -24,14 +24,18 @@ class Simulation {
 
   async remove(phone: SyncPhone, noteId: string) {
     const note = await phone.scope.replicas.notes.read(noteId);
-    if (!note || note.deleted) return;
+    if (!note || note.deleted) {
+      return;
+    }
     listVersions(note).forEach(({ text }) => this.expectedTexts.delete(text));
     await phone.removeNote(noteId);
   }
 
   async discardConflict(phone: SyncPhone, noteId: string) {
     const conflict = (await phone.scope.replicas.notes.read(noteId))?.conflicts[0];
-    if (!conflict) return;
+    if (!conflict) {
+      return;
+    }
     this.expectedTexts.delete(conflict.text);
     await discardConflict(phone.scope.replicas.notes, noteId, conflict.revision);
   }

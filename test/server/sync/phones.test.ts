@@ -23,7 +23,9 @@ beforeEach(async () => {
 });
 
 async function saveNotes(phone: SyncPhone, count: number, idPrefix: string, text = 'Calm') {
-  for (let index = 0; index < count; index += 1) await phone.saveNote(`${idPrefix}-${index}`, text);
+  for (let index = 0; index < count; index += 1) {
+    await phone.saveNote(`${idPrefix}-${index}`, text);
+  }
 }
 
 test('three practices made offline and synced twice are exactly three', async () => {

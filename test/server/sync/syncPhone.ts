@@ -68,7 +68,9 @@ export class SyncPhone {
   async syncAndLoseResponse(collection?: CollectionName) {
     const timeout = new ApiError('timeout');
     await this.sync(collection, () => Promise.reject(timeout)).catch((error) => {
-      if (error !== timeout) throw error;
+      if (error !== timeout) {
+        throw error;
+      }
     });
   }
 
@@ -90,7 +92,9 @@ export async function createPhones(server: TestServer) {
 
 /** Two rounds: the first brings every change to the server, the second to every phone. */
 export async function syncAll(phones: readonly SyncPhone[], collection?: CollectionName) {
-  for (const phone of [...phones, ...phones]) await phone.sync(collection);
+  for (const phone of [...phones, ...phones]) {
+    await phone.sync(collection);
+  }
 }
 
 /** Returns a function that puts the member's rows, and the change counter, back as they are now. */
@@ -106,7 +110,9 @@ export async function backUpServer({ db }: TestServer, memberId: string) {
   return async () => {
     for (const [index, table] of tables.entries()) {
       await db.deleteFrom(table).where('memberId', '=', memberId).execute();
-      if (backups[index]!.length > 0) await db.insertInto(table).values(backups[index]!).execute();
+      if (backups[index]!.length > 0) {
+        await db.insertInto(table).values(backups[index]!).execute();
+      }
     }
     await sql`select setval(${sequence}, ${counter.rows[0]!.value})`.execute(db);
   };

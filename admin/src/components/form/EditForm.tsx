@@ -49,11 +49,16 @@ export function EditForm<Item extends Versioned>({
       setConflict(undefined);
       onSaved(base === original ? 'Saved.' : 'Saved, together with someone else’s changes.');
     } catch (error) {
-      if (!hasErrorCode(error, 'edit_conflict')) throw error;
+      if (!hasErrorCode(error, 'edit_conflict')) {
+        throw error;
+      }
       const remote = await fetchRecord();
       const result = mergeEdits({ base, local, remote }, Object.keys(conflictFields));
-      if (result.conflictPaths.length === 0) await saveEdits(remote, result.merged);
-      else setConflict({ base, local, remote });
+      if (result.conflictPaths.length === 0) {
+        await saveEdits(remote, result.merged);
+      } else {
+        setConflict({ base, local, remote });
+      }
     }
   }
 

@@ -61,13 +61,19 @@ export function PublishingCard(): ReactElement {
 }
 
 function getInitialValue(status: PublishStatus): string | null {
-  if (status === 'draft') return null;
-  if (status === 'published') return PUBLISH_NOW;
+  if (status === 'draft') {
+    return null;
+  }
+  if (status === 'published') {
+    return PUBLISH_NOW;
+  }
   return dayjs().add(1, 'day').hour(DEFAULT_SCHEDULE_HOUR).startOf('hour').toISOString();
 }
 
 function describeVisibility(status: PublishStatus, publishedSince: Instant | null): string {
-  if (status === 'draft') return 'Only facilitators can see a draft.';
+  if (status === 'draft') {
+    return 'Only facilitators can see a draft.';
+  }
   return publishedSince
     ? `In the app since ${formatInstant(publishedSince)}.`
     : 'It will appear in the app straight away.';

@@ -39,6 +39,8 @@ export function SaveBar({ saveLabel, secondaryActions }: SaveBarProps): ReactEle
 }
 
 function getSaveLabel(publishedAt: unknown): string {
-  if (publishedAt === PUBLISH_NOW) return 'Publish';
+  if (publishedAt === PUBLISH_NOW) {
+    return 'Publish';
+  }
   return publishedAt === null ? 'Save draft' : 'Save';
 }

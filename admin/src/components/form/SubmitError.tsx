@@ -13,7 +13,9 @@ export function SubmitError(): ReactElement | null {
     form?.querySelector<HTMLElement>('[aria-invalid="true"]:not([aria-hidden])')?.focus();
   }, [submitCount]);
 
-  if (Object.keys(errors).length === 0) return null;
+  if (Object.keys(errors).length === 0) {
+    return null;
+  }
   return (
     <Alert ref={alertRef} severity="error">
       {errors.root?.submit?.message ?? 'Please look at the marked fields.'}

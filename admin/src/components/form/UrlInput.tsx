@@ -10,7 +10,9 @@ export function UrlInput(props: TextInputProps): ReactElement {
 
   function addMissingScheme(): void {
     const text = getValues(props.source)?.trim() ?? '';
-    if (!URL_WITHOUT_SCHEME.test(text)) return;
+    if (!URL_WITHOUT_SCHEME.test(text)) {
+      return;
+    }
     setValue(props.source, `https://${text}`, { shouldDirty: true, shouldValidate: true });
   }
 
@@ -20,7 +22,9 @@ export function UrlInput(props: TextInputProps): ReactElement {
       placeholder="https://"
       onBlur={addMissingScheme}
       onKeyDown={({ key }) => {
-        if (key === 'Enter') addMissingScheme();
+        if (key === 'Enter') {
+          addMissingScheme();
+        }
       }}
       {...props}
     />

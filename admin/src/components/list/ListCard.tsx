@@ -65,7 +65,9 @@ function useIsFiltered(): boolean {
 function FilterBar({ children }: { children: ReactNode }): ReactElement | null {
   const { total, isPlaceholderData } = useListContext();
   const isFiltered = useIsFiltered();
-  if (total === 0 && !isFiltered && !isPlaceholderData) return null;
+  if (total === 0 && !isFiltered && !isPlaceholderData) {
+    return null;
+  }
   return (
     <FilterLiveForm debounce={250}>
       <Stack direction="row" spacing={1.5} role="search" sx={{ flexWrap: 'wrap' }}>
@@ -79,9 +81,15 @@ function ListContent({ empty, children }: Pick<ListCardProps, 'empty' | 'childre
   const list = useListContext();
   const isFiltered = useIsFiltered();
 
-  if (list.error) return <RetryState error={list.error} onRetry={list.refetch} />;
-  if (list.total === undefined) return <LoadingState />;
-  if (list.total === 0 && !isFiltered) return <EmptyState {...empty} />;
+  if (list.error) {
+    return <RetryState error={list.error} onRetry={list.refetch} />;
+  }
+  if (list.total === undefined) {
+    return <LoadingState />;
+  }
+  if (list.total === 0 && !isFiltered) {
+    return <EmptyState {...empty} />;
+  }
   if (list.total === 0) {
     return (
       <EmptyState

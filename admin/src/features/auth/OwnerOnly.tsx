@@ -7,6 +7,8 @@ import { useStaffIdentity } from './useStaffIdentity';
 /** Explains a page that the server would refuse to a facilitator. */
 export function OwnerOnly({ children }: { children: ReactNode }): ReactNode {
   const identity = useStaffIdentity();
-  if (!identity) return <LoadingState />;
+  if (!identity) {
+    return <LoadingState />;
+  }
   return identity.role === 'owner' ? children : <AccessDeniedPage />;
 }

@@ -25,7 +25,9 @@ async function checkSession(): Promise<boolean> {
 async function assertSignedIn(): Promise<void> {
   isSignedIn ??= checkSession();
   // With `message: false`, react-admin opens the login page without an error toast.
-  if (!(await isSignedIn)) throw Object.assign(new Error(), { message: false });
+  if (!(await isSignedIn)) {
+    throw Object.assign(new Error(), { message: false });
+  }
 }
 
 export async function signIn(body: z.input<typeof sessionRoutes.login.body>): Promise<void> {
@@ -36,11 +38,15 @@ export async function signIn(body: z.input<typeof sessionRoutes.login.body>): Pr
 }
 
 async function signOut(): Promise<void> {
-  if (!(await isSignedIn)) return;
+  if (!(await isSignedIn)) {
+    return;
+  }
   try {
     await sendRequest(sessionRoutes.logout, {}, { renewsSession: false });
   } catch (error) {
-    if (!hasErrorCode(error, 'unauthenticated')) throw error;
+    if (!hasErrorCode(error, 'unauthenticated')) {
+      throw error;
+    }
   }
   isSignedIn = Promise.resolve(false);
 }

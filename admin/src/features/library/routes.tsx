@@ -2,8 +2,8 @@ import { lazy } from 'react';
 import { Resource } from 'react-admin';
 import { Route } from 'react-router';
 
-import { BlogListPage } from './blog/BlogListPage';
 import { BlogCreatePage, BlogEditPage } from './blog/blogFormPages';
+import { BlogListPage } from './blog/BlogListPage';
 import { CourseCreatePage } from './courses/CourseCreatePage';
 import { CourseListPage } from './courses/CourseListPage';
 import { LinkCreatePage, LinkEditPage } from './links/linkFormPages';

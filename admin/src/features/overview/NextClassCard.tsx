@@ -51,7 +51,9 @@ export function NextClassCard({ group }: { group: AdminGroup }): ReactElement {
 }
 
 function describeNextEvent(event: AdminEvent | undefined, timeZone: string): ReactNode {
-  if (!event) return 'No more classes are planned.';
+  if (!event) {
+    return 'No more classes are planned.';
+  }
   const details = [formatZonedInstant(event.startsAt, timeZone), event.location].filter(Boolean);
   return (
     <>

@@ -29,7 +29,9 @@ function WaitingList({ sources }: { sources: WaitingSource[] }): ReactElement {
       <RetryState error={error} onRetry={() => unloadedSources.map(({ refetch }) => refetch())} />
     );
   }
-  if (unloadedSources.length > 0) return <LoadingState />;
+  if (unloadedSources.length > 0) {
+    return <LoadingState />;
+  }
 
   const items = sources.flatMap((source) => source.items ?? []);
   const hiddenCount = sumBy(sources, ({ total }) => total) - items.length;

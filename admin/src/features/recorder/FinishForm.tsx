@@ -22,8 +22,9 @@ interface FinishFormProps {
 
 /** Plays the assembled recording, and saves it to `track` or as a new track. */
 export function FinishForm(props: FinishFormProps): ReactElement {
-  if (getTrackDurationSec(props.steps) <= MAX_TRACK_HOURS * 3600)
+  if (getTrackDurationSec(props.steps) <= MAX_TRACK_HOURS * 3600) {
     return <AssembledTrackForm {...props} />;
+  }
   return (
     <Alert severity="error">
       With its pauses, this track is over {MAX_TRACK_HOURS} hours long. Please shorten them.

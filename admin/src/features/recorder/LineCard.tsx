@@ -38,8 +38,11 @@ export function LineCard({
 
   // One button that is never disabled keeps the focus, so the space bar starts and stops each take.
   function toggleRecording(): void {
-    if (capture) capture.stop();
-    else if (!isBusy) onRecord();
+    if (capture) {
+      capture.stop();
+    } else if (!isBusy) {
+      onRecord();
+    }
   }
 
   return (

@@ -19,7 +19,9 @@ export function LineRecorder({ steps, onSaveTake }: LineRecorderProps): ReactEle
   const lines = steps.filter((step) => step.type === 'speech');
   const [selectedIndex, setSelectedIndex] = useState(lines.find(({ take }) => !take)?.index ?? 0);
   const selectedLine = lines[selectedIndex];
-  if (!selectedLine) return null;
+  if (!selectedLine) {
+    return null;
+  }
 
   const nextStep = steps[steps.indexOf(selectedLine) + 1];
   const recordedCount = lines.filter(({ take }) => take).length;
@@ -28,7 +30,9 @@ export function LineRecorder({ steps, onSaveTake }: LineRecorderProps): ReactEle
     recorder.recordTake(async (take) => {
       await onSaveTake(takeKey, take);
       // After a retake the line stays selected, so that it can be played.
-      if (!previousTake) setSelectedIndex(findNextUnrecordedLine(lines, index)?.index ?? index);
+      if (!previousTake) {
+        setSelectedIndex(findNextUnrecordedLine(lines, index)?.index ?? index);
+      }
     });
   }
 

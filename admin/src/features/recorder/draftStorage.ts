@@ -49,7 +49,9 @@ export async function deleteDraft(draftId: string): Promise<void> {
 
 /** Keeps the takes of a saved draft under its track's id, so that one line can be redone later. */
 export async function archiveDraft(draftId: string, trackId: string): Promise<void> {
-  if (draftId === trackId) return del(draftId, scriptStore);
+  if (draftId === trackId) {
+    return del(draftId, scriptStore);
+  }
   const takeEntries = await listTakeEntries(draftId);
   await setMany(
     takeEntries.map(([[, takeKey], take]) => [[trackId, takeKey], take]),

@@ -73,7 +73,9 @@ export function ReplaceAudioForm({
         body: { ...recording, version },
       });
     } catch (error) {
-      if (!hasErrorCode(error, 'edit_conflict')) throw error;
+      if (!hasErrorCode(error, 'edit_conflict')) {
+        throw error;
+      }
       await queryClient.invalidateQueries({ queryKey: [trackRoutes.get.path] });
       throw new UserFacingError(
         'Someone else has just changed this track. Please look over the script, then save again.',

@@ -22,7 +22,9 @@ export function listRecorderSteps(script: string, takes: Takes): RecorderStep[] 
   const occurrenceCounts = new Map<string, number>();
   let lineCount = 0;
   return parseScript(script).map((step) => {
-    if (step.type !== 'speech') return step;
+    if (step.type !== 'speech') {
+      return step;
+    }
     const occurrence = (occurrenceCounts.get(step.text) ?? 0) + 1;
     occurrenceCounts.set(step.text, occurrence);
     const takeKey = `${occurrence}:${step.text}`;
@@ -37,7 +39,9 @@ export function findNextUnrecordedLine(lines: SpokenLine[], index: number): Spok
 }
 
 export function describeCue(cue: Cue): string {
-  if (cue.type === 'bell') return 'the bell';
+  if (cue.type === 'bell') {
+    return 'the bell';
+  }
   const isWholeMinutes = cue.durationSec > 0 && cue.durationSec % 60 === 0;
   const length = isWholeMinutes
     ? formatCount(cue.durationSec / 60, 'minute')

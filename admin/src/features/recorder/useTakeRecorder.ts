@@ -23,13 +23,17 @@ export function useTakeRecorder(): TakeRecorder {
 
   useEffect(
     () => () => {
-      if (streamRef.current) closeMicrophone(streamRef.current);
+      if (streamRef.current) {
+        closeMicrophone(streamRef.current);
+      }
     },
     [],
   );
 
   async function recordTake(saveTake: (take: Blob) => Promise<void>): Promise<void> {
-    if (!streamRef.current?.active) streamRef.current = await openMicrophone();
+    if (!streamRef.current?.active) {
+      streamRef.current = await openMicrophone();
+    }
     // The page can be left while the browser is asking for permission.
     if (!isMountedRef.current) {
       closeMicrophone(streamRef.current);

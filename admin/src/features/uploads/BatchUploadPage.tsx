@@ -46,7 +46,9 @@ export function BatchUploadPage({
 
   async function createRecords({ items, ...sharedValues }: z.output<typeof schema>): Promise<void> {
     for (const { upload, values } of items) {
-      if (savedKeysRef.current.has(upload.key)) continue;
+      if (savedKeysRef.current.has(upload.key)) {
+        continue;
+      }
       await dataProvider.create(resource, { data: { ...sharedValues, ...values } });
       savedKeysRef.current.add(upload.key);
     }

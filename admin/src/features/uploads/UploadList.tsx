@@ -34,7 +34,9 @@ export function UploadList({
 
   function addItem(upload: Upload): void {
     const isDuplicate = getValues('items').some((item) => item.upload.key === upload.key);
-    if (!isDuplicate) append({ upload, values: createItem(upload) }, { shouldFocus: false });
+    if (!isDuplicate) {
+      append({ upload, values: createItem(upload) }, { shouldFocus: false });
+    }
   }
 
   return (

@@ -24,7 +24,11 @@ export function UploadProgress({ name, progress }: UploadProgressProps): ReactEl
 }
 
 function describeProgress(progress: number | null): string {
-  if (progress === null) return 'Waiting to start';
-  if (progress < 1) return `Uploading: ${Math.floor(progress * 100)}%`;
+  if (progress === null) {
+    return 'Waiting to start';
+  }
+  if (progress < 1) {
+    return `Uploading: ${Math.floor(progress * 100)}%`;
+  }
   return 'Getting it ready for phones. A large file can take a minute or two.';
 }

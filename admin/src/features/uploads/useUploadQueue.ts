@@ -66,7 +66,9 @@ export function useUploadQueue(
   }
 
   const abortTasks = useEffectEvent(() => {
-    for (const { abortController } of tasks) abortController.abort();
+    for (const { abortController } of tasks) {
+      abortController.abort();
+    }
   });
   useEffect(() => () => abortTasks(), []);
 

@@ -1,5 +1,5 @@
-import type { Post } from '@stillpond/contract/records/community';
 import type { FlashListRef } from '@shopify/flash-list';
+import type { Post } from '@stillpond/contract/records/community';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

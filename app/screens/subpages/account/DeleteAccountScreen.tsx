@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CURRENT_PASSWORD_INPUT } from '../../../components/account/inputProps';
 import { SubmitButton } from '../../../components/account/SubmitButton';
-import { FieldFrame } from '../../../components/common/fields/FieldFrame';
 import { TextLink } from '../../../components/common/buttons/TextLink';
+import { FieldFrame } from '../../../components/common/fields/FieldFrame';
 import { FormTextField } from '../../../components/common/fields/FormTextField';
 import { PageScroll } from '../../../components/common/layout/PageScroll';
 import { Subpage } from '../../../components/common/layout/Subpage';

@@ -11,7 +11,9 @@ export const scriptSchema = markdownSchema.superRefine((script, context) => {
   try {
     parseScript(script);
   } catch (error) {
-    if (!(error instanceof ScriptSyntaxError)) throw error;
+    if (!(error instanceof ScriptSyntaxError)) {
+      throw error;
+    }
     context.addIssue(
       `Please check line ${error.lineNumber}: “${getExcerpt(error.line)}”. Write [pause 20], [pause 1:30] or [bell] on a line of its own.`,
     );

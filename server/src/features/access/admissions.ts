@@ -54,7 +54,9 @@ export async function moveMemberToCode(
     .where('id', 'in', db.selectFrom('tokens').select('installId').where('memberId', '=', memberId))
     .returning('id')
     .execute();
-  if (installs.length === 0) return;
+  if (installs.length === 0) {
+    return;
+  }
   await db
     .insertInto('admissions')
     .values(installs.map(({ id }) => ({ codeId, installId: id })))

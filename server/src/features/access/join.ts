@@ -34,7 +34,9 @@ export async function joinWithCode(context: Context, request: JoinRequest): Prom
   const admission = await context.db
     .transaction()
     .execute((db) => tryToJoin({ db, clock: context.clock }, request));
-  if (admission) return admission;
+  if (admission) {
+    return admission;
+  }
 
   await consumeAttempt(context, INSTALL_THROTTLE, request.installSecret);
   await consumeAttempt(context, ADDRESS_THROTTLE, request.address);
@@ -45,14 +47,18 @@ async function tryToJoin(context: Context, request: JoinRequest): Promise<Admiss
   const { db, clock } = context;
   const member = request.caller?.member;
   const code = await lockActiveCode(db, request.code);
-  if (!code) return null;
+  if (!code) {
+    return null;
+  }
 
   const isOwnCode = Boolean(member) && request.caller?.code?.id === code.id;
   if (!isOwnCode && !(await isAdmitted(db, request.installSecret, code.id))) {
     // A throttled caller gets the same answer for a right guess as for a wrong one.
     await assertAttemptsRemain(context, INSTALL_THROTTLE, request.installSecret);
     await assertAttemptsRemain(context, ADDRESS_THROTTLE, request.address);
-    if (!acceptsNewJoin(code, clock.now())) return null;
+    if (!acceptsNewJoin(code, clock.now())) {
+      return null;
+    }
     await db
       .updateTable('accessCodes')
       .set({ uses: code.uses + 1 })
@@ -60,7 +66,9 @@ async function tryToJoin(context: Context, request: JoinRequest): Promise<Admiss
       .execute();
   }
 
-  if (member) await moveMemberToCode(db, member.id, code.id);
+  if (member) {
+    await moveMemberToCode(db, member.id, code.id);
+  }
   return { code, installId: await admitInstall(db, request.installSecret, code.id) };
 }
 

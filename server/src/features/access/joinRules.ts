@@ -16,10 +16,18 @@ export interface JoinLimits {
 /** Both `validFrom` and `validTo` are inclusive. */
 export function getCodeStatus(code: JoinLimits, now: Date): CodeStatus {
   const today = getZonedDay(now, code.timeZone ?? undefined);
-  if (!code.active) return 'revoked';
-  if (code.closed) return 'closed';
-  if (code.validTo !== null && code.validTo < today) return 'expired';
-  if (code.validFrom !== null && code.validFrom > today) return 'notYetValid';
+  if (!code.active) {
+    return 'revoked';
+  }
+  if (code.closed) {
+    return 'closed';
+  }
+  if (code.validTo !== null && code.validTo < today) {
+    return 'expired';
+  }
+  if (code.validFrom !== null && code.validFrom > today) {
+    return 'notYetValid';
+  }
   return code.maxUses !== null && code.uses >= code.maxUses ? 'full' : 'open';
 }
 

@@ -91,7 +91,9 @@ async function checkAnswer(
     .where('expiresAt', '>', context.clock.now())
     .returningAll()
     .executeTakeFirst();
-  if (!challenge) throw createInvalidCodeError();
+  if (!challenge) {
+    throw createInvalidCodeError();
+  }
 
   await consumeAttempt(context, GUESS_THROTTLE, challenge.email);
   if (challenge.codeHash !== codeHash) {
@@ -121,7 +123,9 @@ export async function redeemChallenge<Result>(
       .orderBy('id')
       .forUpdate()
       .execute();
-    if (!openChallenges.some(({ id }) => id === challenge.id)) throw createInvalidCodeError();
+    if (!openChallenges.some(({ id }) => id === challenge.id)) {
+      throw createInvalidCodeError();
+    }
     const result = await action(db, challenge, member);
     await db.deleteFrom('challenges').where('email', '=', challenge.email).execute();
     return result;

@@ -18,7 +18,9 @@ export async function runWithCredentials<Result>(
   );
   return context.db.transaction().execute(async (db) => {
     const member = await lockMemberByEmail(db, email);
-    if (member?.passwordHash !== passwordHash) throw createCredentialsError();
+    if (member?.passwordHash !== passwordHash) {
+      throw createCredentialsError();
+    }
     return action(db, member);
   });
 }

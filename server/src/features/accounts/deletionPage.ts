@@ -26,9 +26,12 @@ const formSchema = z.record(z.string(), z.string()).catch({});
 
 /** Rethrows any error that the visitor cannot put right. */
 function describeRefusal(error: unknown): { status: number; message: string } {
-  if (error instanceof ApiError)
+  if (error instanceof ApiError) {
     return { status: ERROR_STATUS[error.code], message: error.message };
-  if (!(error instanceof z.ZodError) || !error.issues[0]) throw error;
+  }
+  if (!(error instanceof z.ZodError) || !error.issues[0]) {
+    throw error;
+  }
   return { status: ERROR_STATUS.invalid_request, message: error.issues[0].message };
 }
 

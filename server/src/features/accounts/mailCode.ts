@@ -21,11 +21,15 @@ export async function mailCode(context: AccountContext, challengeId: string): Pr
     .where('id', '=', challengeId)
     .where('codeHash', 'is', null)
     .executeTakeFirst();
-  if (!challenge) return;
+  if (!challenge) {
+    return;
+  }
 
   const { email, purpose, expiresAt } = challenge;
   const hasAccount = (await findMemberByEmail(db, email)) !== undefined;
-  if (purpose !== 'register' && !hasAccount) return;
+  if (purpose !== 'register' && !hasAccount) {
+    return;
+  }
   if (purpose === 'register' && hasAccount) {
     return queueMail(context, createAlreadyRegisteredMail(email), expiresAt);
   }

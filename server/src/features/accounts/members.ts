@@ -51,7 +51,9 @@ export async function assertDisplayNameAvailable(db: Database, displayName: stri
     .select('id')
     .where('normalizedDisplayName', '=', normalizeDisplayName(displayName))
     .executeTakeFirst();
-  if (holder) throw createNameError();
+  if (holder) {
+    throw createNameError();
+  }
 }
 
 export function createMember(

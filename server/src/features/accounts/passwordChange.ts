@@ -38,7 +38,9 @@ export async function changePassword(
       replacePassword({ ...context, db }, member, request.password, caller.tokenId),
     );
   } catch (error) {
-    if (!(error instanceof ApiError) || error.code !== 'invalid_credentials') throw error;
+    if (!(error instanceof ApiError) || error.code !== 'invalid_credentials') {
+      throw error;
+    }
     const message = 'That is not your current password. Please try again.';
     throw new ApiError(error.code, message, { fields: { currentPassword: message } });
   }

@@ -21,14 +21,18 @@ async function replaceRevokedCode(
   installSecret: string,
 ): Promise<string | null> {
   const activeCodes = db.selectFrom('accessCodes').select('id').where('active', '=', true);
-  if (await activeCodes.where('id', '=', member.codeId).executeTakeFirst()) return member.codeId;
+  if (await activeCodes.where('id', '=', member.codeId).executeTakeFirst()) {
+    return member.codeId;
+  }
 
   const installCodeId = db
     .selectFrom('installs')
     .select('codeId')
     .where('secretHash', '=', hashSecret(installSecret));
   const installCode = await activeCodes.where('id', '=', installCodeId).executeTakeFirst();
-  if (!installCode) return member.codeId;
+  if (!installCode) {
+    return member.codeId;
+  }
   await moveMemberToCode(db, member.id, installCode.id);
   return installCode.id;
 }
@@ -41,7 +45,9 @@ export async function createMemberSession(
 ): Promise<MemberSession> {
   const codeId = secret ? await replaceRevokedCode(db, member, secret) : member.codeId;
   const installId = secret ? await admitInstall(db, secret, codeId) : rowId;
-  if (installId !== null) await transferGuestMessages(db, installId, member.id);
+  if (installId !== null) {
+    await transferGuestMessages(db, installId, member.id);
+  }
   const accessCode = await db
     .selectFrom('accessCodes')
     .select('code')

@@ -36,7 +36,9 @@ export function signInWithCode(
         const { newMember, installId } = await completeRegistration(db, challenge);
         return createMemberSession(db, newMember, { secret, rowId: installId }, now);
       }
-      if (!member) throw createInvalidCodeError();
+      if (!member) {
+        throw createInvalidCodeError();
+      }
       return createMemberSession(db, member, { secret }, now);
     },
   );
@@ -47,7 +49,9 @@ export function signInWithNewPassword(
   request: ChallengeAnswer & SignInRequest & { password: string },
 ): Promise<MemberSession> {
   return redeemChallenge(context, request, ['resetPassword'], async (db, _challenge, member) => {
-    if (!member) throw createInvalidCodeError();
+    if (!member) {
+      throw createInvalidCodeError();
+    }
     await replacePassword({ ...context, db }, member, request.password, null);
     return createMemberSession(db, member, { secret: request.installId }, context.clock.now());
   });

@@ -92,7 +92,9 @@ async function toCodeColumns(
 
 /** A phone renews its token with the text that it joined with, so new text would lock it out. */
 function assertCodeIsUnused(current: AdminCode | null): void {
-  if (!current || current.peopleCount === 0) return;
+  if (!current || current.peopleCount === 0) {
+    return;
+  }
   const message = 'People have joined with this code. To give out another, use “Replace”.';
   throw createFieldError('code', message);
 }
@@ -103,7 +105,9 @@ async function assertCodeIsUnique(db: Database, normalizedCode: string): Promise
     .select('id')
     .where('normalizedCode', '=', normalizedCode)
     .executeTakeFirst();
-  if (!duplicate) return;
+  if (!duplicate) {
+    return;
+  }
   const message = 'That code already exists. Please choose another.';
   throw new ApiError('already_exists', message, { fields: { code: message } });
 }

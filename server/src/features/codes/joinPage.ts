@@ -55,8 +55,9 @@ function renderStoreLinks({ appStoreUrl, playStoreUrl }: Provider): Html {
 }
 
 function renderCode(code: string | null): Html {
-  if (code === null)
+  if (code === null) {
     return html`<p>Open the app and enter the code that your teacher gave you.</p>`;
+  }
   return html`
     <a class="button primary" href="stillpond://join?code=${encodeURIComponent(code)}">
       Open the app

@@ -23,7 +23,9 @@ export async function blockMember(
     .select('id')
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow(() => new ApiError('not_found', 'That member is no longer here.'));
-  if (blockedId === blockerId) throw new ApiError('invalid_request', 'You cannot block yourself.');
+  if (blockedId === blockerId) {
+    throw new ApiError('invalid_request', 'You cannot block yourself.');
+  }
   await db
     .insertInto('blocks')
     .values({ blockerId, blockedId })

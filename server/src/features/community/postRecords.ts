@@ -94,7 +94,11 @@ function describeAuthor({
   authorName,
   byFacilitator,
 }: PostDetails): Pick<PostFields, 'authorName' | 'authorRole'> {
-  if (byFacilitator) return { authorName: authorName ?? 'Facilitator', authorRole: 'facilitator' };
-  if (authorName === null) return { authorName: 'Former member', authorRole: 'formerMember' };
+  if (byFacilitator) {
+    return { authorName: authorName ?? 'Facilitator', authorRole: 'facilitator' };
+  }
+  if (authorName === null) {
+    return { authorName: 'Former member', authorRole: 'formerMember' };
+  }
   return { authorName, authorRole: 'member' };
 }

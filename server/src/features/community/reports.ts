@@ -39,7 +39,9 @@ export async function reportPost(
     .onConflict((conflict) => conflict.doNothing())
     .returning('postId')
     .executeTakeFirst();
-  if (!insertedReport) return;
+  if (!insertedReport) {
+    return;
+  }
 
   await flagPost(context, post.id);
   const openReports = await db
@@ -48,9 +50,12 @@ export async function reportPost(
     .where('postId', '=', post.id)
     .where('dismissed', '=', false)
     .execute();
-  if (openReports.length >= REPORTS_TO_HIDE) await hidePost(context, post, 'reports');
+  if (openReports.length >= REPORTS_TO_HIDE) {
+    await hidePost(context, post, 'reports');
+  }
 
   const urgentReports = openReports.filter((report) => report.reason === URGENT_REASON);
-  if (reason === URGENT_REASON && urgentReports.length === 1)
+  if (reason === URGENT_REASON && urgentReports.length === 1) {
     await mailStaff(context, URGENT_ALERT);
+  }
 }

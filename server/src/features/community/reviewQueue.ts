@@ -38,7 +38,9 @@ export async function hidePost(
   post: PostRow,
   cause: keyof typeof HIDDEN_POST_ALERTS,
 ): Promise<void> {
-  if (post.status === 'hidden') return;
+  if (post.status === 'hidden') {
+    return;
+  }
   await context.db
     .updateTable('posts')
     .set({ status: 'hidden' })

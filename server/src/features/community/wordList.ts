@@ -46,7 +46,9 @@ function parseEntries(separatedWords: string): { word: string; normalizedWord: s
     .split(ENTRY_SEPARATOR)
     .map((word) => ({ word: word.trim(), normalizedWord: normalizeWords(word) }))
     .filter(({ normalizedWord }) => normalizedWord.trim() !== '');
-  if (entries.length === 0) throw createFieldError('words', 'Please give at least one word.');
+  if (entries.length === 0) {
+    throw createFieldError('words', 'Please give at least one word.');
+  }
 
   const longEntry = entries.find((entry) => entry.normalizedWord.length > MAX_NORMALIZED_LENGTH);
   if (longEntry) {

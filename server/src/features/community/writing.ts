@@ -54,7 +54,9 @@ export async function editPost(
   const { db, clock } = context;
   const title = post.threadId === null ? (changes.title ?? post.title) : '';
   const body = changes.body ?? post.body;
-  if (title === post.title && body === post.body) return;
+  if (title === post.title && body === post.body) {
+    return;
+  }
 
   await db
     .updateTable('posts')
@@ -94,7 +96,9 @@ async function repeatPost(context: PostContext, postId: string, newPost: NewPost
     .where('status', '<>', 'deleted')
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(createAlreadyPostedError);
-  if (post.groupId !== groupId) await changeAudience(context.db, postId, groupId);
+  if (post.groupId !== groupId) {
+    await changeAudience(context.db, postId, groupId);
+  }
   await editPost(context, post, newPost);
 }
 
@@ -110,14 +114,20 @@ async function changeAudience(
     .where('threadId', '=', threadId)
     .limit(1)
     .executeTakeFirst();
-  if (reply) throw createAlreadyPostedError();
+  if (reply) {
+    throw createAlreadyPostedError();
+  }
   await db.updateTable('posts').set({ groupId }).where('id', '=', threadId).execute();
 }
 
 async function applyWordList(context: PostContext, post: PostRow): Promise<void> {
-  if (post.byFacilitator) return;
+  if (post.byFacilitator) {
+    return;
+  }
   const heldWords = await findListedWords(context.db, getPostText(post));
-  if (heldWords.length === 0) return;
+  if (heldWords.length === 0) {
+    return;
+  }
   await context.db.updateTable('posts').set({ heldWords }).where('id', '=', post.id).execute();
   await hidePost(context, post, 'wordList');
 }

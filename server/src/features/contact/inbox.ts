@@ -47,7 +47,9 @@ export async function answerMessage(
 ): Promise<void> {
   const { db, caller, now } = context;
   const message = await lockMessage(db, messageId);
-  if (message.reply === reply) return;
+  if (message.reply === reply) {
+    return;
+  }
   if (version !== undefined && version !== message.version) {
     const advice = 'Please read it again before you send yours.';
     throw new ApiError('edit_conflict', `The message or its answer has just changed. ${advice}`);
@@ -64,7 +66,9 @@ export async function answerMessage(
     })
     .where('id', '=', messageId)
     .execute();
-  if (message.memberId !== null) await mailMember(context, message.memberId);
+  if (message.memberId !== null) {
+    await mailMember(context, message.memberId);
+  }
   await writeAuditEntry(context, { action: 'answered', noun: 'message', label: '' });
 }
 

@@ -40,7 +40,9 @@ export async function sendMessage(
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!insertedRow) return repeatMessage(db, sender, id, message);
+  if (!insertedRow) {
+    return repeatMessage(db, sender, id, message);
+  }
 
   await mailStaff(
     { db, config },
@@ -65,7 +67,9 @@ async function repeatMessage(
     .where(matchSender(sender))
     .forNoKeyUpdate()
     .executeTakeFirst();
-  if (row?.category === category && row.body === body) return toContactMessage(row);
+  if (row?.category === category && row.body === body) {
+    return toContactMessage(row);
+  }
   if (row?.status !== 'open') {
     const advice = 'Sending this again will make it a new message.';
     throw new ApiError(

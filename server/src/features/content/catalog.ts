@@ -67,14 +67,20 @@ export class Catalog {
   async includesMedia(caller: ParticipantCaller, mediaKey: string): Promise<boolean> {
     for (const name of LISTS_WITH_MEDIA) {
       const { mediaKeys } = await this.getList(caller, name);
-      if (mediaKeys.has(mediaKey)) return true;
+      if (mediaKeys.has(mediaKey)) {
+        return true;
+      }
     }
     return false;
   }
 }
 
 function getMediaKey(item: ContentItem<ContentListName>): string | null {
-  if ('audioKey' in item) return item.audioKey;
-  if ('imageKey' in item) return item.imageKey;
+  if ('audioKey' in item) {
+    return item.audioKey;
+  }
+  if ('imageKey' in item) {
+    return item.imageKey;
+  }
   return 'handoutKey' in item ? item.handoutKey : null;
 }

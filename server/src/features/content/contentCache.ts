@@ -47,7 +47,9 @@ export class ContentCache<Value> {
     const entry = this.entries.get(key);
     if (entry?.contentVersion === contentVersion && entry.loadedAt <= now) {
       const { value, expiresAt } = await entry.snapshot;
-      if (expiresAt === null || now < expiresAt) return value;
+      if (expiresAt === null || now < expiresAt) {
+        return value;
+      }
     }
 
     const snapshot = this.loadSnapshot(load, now);

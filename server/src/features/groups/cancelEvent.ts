@@ -22,7 +22,9 @@ export async function cancelEvent(
     .where('id', '=', eventId)
     .forUpdate()
     .executeTakeFirst();
-  if (!event?.groupId) throw new ApiError('not_found', STALE_EVENT_MESSAGE);
+  if (!event?.groupId) {
+    throw new ApiError('not_found', STALE_EVENT_MESSAGE);
+  }
   if (version !== undefined && version !== event.version) {
     throw new ApiError('edit_conflict', STALE_EVENT_MESSAGE);
   }

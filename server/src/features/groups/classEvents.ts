@@ -34,8 +34,11 @@ export async function updateClassEvents(
   for (const [index, plannedClass] of planClasses(group).entries()) {
     const key = { groupId: group.id, classWeek: index + 1 };
     const previousClass = previousClasses[index];
-    if (previousClass) await updateClass(context, key, plannedClass, previousClass);
-    else await insertClass(context, key, plannedClass);
+    if (previousClass) {
+      await updateClass(context, key, plannedClass, previousClass);
+    } else {
+      await insertClass(context, key, plannedClass);
+    }
   }
   await context.db
     .deleteFrom('events')
@@ -50,7 +53,9 @@ export async function resizeGroupSchedules(
   course: Course,
   previous: Course | null,
 ): Promise<void> {
-  if (!previous || previous.weeks === course.weeks) return;
+  if (!previous || previous.weeks === course.weeks) {
+    return;
+  }
   const groups = await context.db
     .selectFrom('groups')
     .selectAll()
@@ -103,7 +108,9 @@ async function updateClass(
     ...(location !== previous.location && { location }),
     ...(url !== previous.url && { url }),
   };
-  if (Object.keys(changes).length === 0) return;
+  if (Object.keys(changes).length === 0) {
+    return;
+  }
   await db
     .updateTable('events')
     .set({ ...changes, version: sql`version + 1`, updatedAt: now })

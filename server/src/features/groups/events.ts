@@ -38,7 +38,9 @@ export function registerEventRoutes(server: Server): void {
       classWeek: row.classWeek,
     }),
     async toColumns(input, { db, now }, current) {
-      if (input.groupId !== null) await requireGroup(db, input.groupId);
+      if (input.groupId !== null) {
+        await requireGroup(db, input.groupId);
+      }
       return {
         ...input,
         startsAt: new Date(input.startsAt),
@@ -52,6 +54,8 @@ export function registerEventRoutes(server: Server): void {
 }
 
 function matchPeriod(period: EventPeriod | undefined, now: Date): Condition {
-  if (!period) return MATCH_ALL;
+  if (!period) {
+    return MATCH_ALL;
+  }
   return period === 'upcoming' ? sql`ends_at >= ${now}` : sql`ends_at < ${now}`;
 }

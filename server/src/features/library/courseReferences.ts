@@ -22,7 +22,9 @@ export async function requireCourses(
   const distinctIds = new Set(courseIds.map((id) => id.toLowerCase()));
   return [...distinctIds].map((id) => {
     const course = courses.find((candidate) => candidate.id === id);
-    if (!course) throw createFieldError(field, DELETED_COURSE_MESSAGE);
+    if (!course) {
+      throw createFieldError(field, DELETED_COURSE_MESSAGE);
+    }
     return course;
   });
 }

@@ -33,7 +33,9 @@ export function registerCourseRoutes(server: Server): void {
 /** Adds the course to each track that its plan assigns, so that its participants can play them. */
 async function linkAssignedTracks(course: Course, { db, now }: ChangeContext): Promise<void> {
   const trackIds = [...new Set(course.plan.flatMap(listAssignedTrackIds))];
-  if (trackIds.length === 0) return;
+  if (trackIds.length === 0) {
+    return;
+  }
 
   const tracks = await db
     .selectFrom('tracks')

@@ -32,7 +32,9 @@ export function registerTrackRoutes(server: Server): void {
     toRecord: toAdminTrack,
     toColumns: async (input, { db, now }, current) => {
       const courseIds = await requireCourseIds(db, input.courseIds);
-      if (current) await assertAssigningCoursesKept(db, current, courseIds);
+      if (current) {
+        await assertAssigningCoursesKept(db, current, courseIds);
+      }
       return {
         ...input,
         ...(await readAudioColumns(db, input.audioKey)),

@@ -20,7 +20,9 @@ export function registerMediaRoutes(server: Server, catalog: Catalog): void {
   );
 
   registerRoute(server, mediaRoutes.createLink, async ({ caller, params }) => {
-    if (!(await catalog.includesMedia(caller, params.key))) throw createNotFoundError();
+    if (!(await catalog.includesMedia(caller, params.key))) {
+      throw createNotFoundError();
+    }
     return createSignedLink(server, params.key);
   });
 
@@ -35,9 +37,15 @@ async function assertMayReadFile(
 ): Promise<void> {
   const { key } = request.params as { key: string };
   if (getBearerToken(request) === null) {
-    if (hasValidSignature(server, key, request.query)) return;
-    if (await findStaffCaller(server, request)) return;
+    if (hasValidSignature(server, key, request.query)) {
+      return;
+    }
+    if (await findStaffCaller(server, request)) {
+      return;
+    }
   }
   const caller = await authenticateRequest(server, request, 'participant');
-  if (!(await catalog.includesMedia(caller, key))) throw createNotFoundError();
+  if (!(await catalog.includesMedia(caller, key))) {
+    throw createNotFoundError();
+  }
 }

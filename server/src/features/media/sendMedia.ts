@@ -27,18 +27,24 @@ export async function sendMedia(
     'cache-control': 'private, max-age=86400, immutable',
     etag: `"${key}"`,
   });
-  if (knownEtags.includes(key)) return reply.status(304).send();
+  if (knownEtags.includes(key)) {
+    return reply.status(304).send();
+  }
 
   const { start, end } = range ?? { start: 0, end: size - 1 };
   const contents = await readFileRange(filePath, { start, end }, reply.raw);
-  if (range) reply.status(206).header('content-range', `bytes ${start}-${end}/${size}`);
+  if (range) {
+    reply.status(206).header('content-range', `bytes ${start}-${end}/${size}`);
+  }
   return reply.header('content-length', end - start + 1).send(contents);
 }
 
 /** As HTTP allows, a header that is malformed or asks for several ranges gets the whole file. */
 function selectRange(header: string, size: number): Range | undefined {
   // range-parser would refuse a suffix that is longer than the file.
-  if (Number(/^bytes=-(\d+)$/.exec(header)?.[1]) > size) return { start: 0, end: size - 1 };
+  if (Number(/^bytes=-(\d+)$/.exec(header)?.[1]) > size) {
+    return { start: 0, end: size - 1 };
+  }
   const ranges = parseRange(size, header, { combine: true });
   if (ranges === UNSATISFIABLE_RANGE) {
     throw new ApiError('range_not_satisfiable', 'That range is outside the file.', {

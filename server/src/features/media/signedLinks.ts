@@ -34,7 +34,9 @@ export function hasValidSignature(
   query: unknown,
 ): boolean {
   const link = signedQuerySchema.safeParse(query).data;
-  if (!link || link.expires <= clock.now().getTime()) return false;
+  if (!link || link.expires <= clock.now().getTime()) {
+    return false;
+  }
   const expectedSignature = signLink(config.secretKey, key, link.expires);
   return timingSafeEqual(Buffer.from(link.signature, 'hex'), expectedSignature);
 }

@@ -29,7 +29,9 @@ export async function deleteUnusedMedia({
       .where('key', 'not in', usedKeys)
       .returning('key')
       .execute();
-    for (const { key } of unusedFiles) await media.remove(key);
+    for (const { key } of unusedFiles) {
+      await media.remove(key);
+    }
   });
   await media.removeTemporaryFiles(addMilliseconds(clock.now(), -TEMPORARY_FILE_RETENTION_MS));
 }

@@ -41,7 +41,9 @@ export async function registerOpenApiRoutes({ http, config }: Server): Promise<v
 const describeRoute: SwaggerTransform = (document) => {
   const { schema, config } = document.route;
   const access = config?.access;
-  if (!access || !schema?.summary) return { schema: { hide: true }, url: document.url };
+  if (!access || !schema?.summary) {
+    return { schema: { hide: true }, url: document.url };
+  }
   const response = Object.assign({ default: errorResponseSchema }, schema.response);
   return jsonSchemaTransform({
     ...document,

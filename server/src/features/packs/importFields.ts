@@ -73,13 +73,17 @@ function resolveWeek(week: PackWeek, links: ImportLinks): CourseWeek {
 }
 
 function resolvePractice(practice: PackPractice, { trackIds }: ImportLinks): Practice | null {
-  if ('minutes' in practice) return { kind: 'unguided', minutes: practice.minutes };
+  if ('minutes' in practice) {
+    return { kind: 'unguided', minutes: practice.minutes };
+  }
   const trackId = trackIds.get(practice.track);
   return trackId ? { kind: 'track', trackId } : null;
 }
 
 function getRequired<Value>(map: Map<string, Value>, key: string): Value {
   const value = map.get(key);
-  if (value === undefined) throw new Error(`Pack reference "${key}" was not resolved`);
+  if (value === undefined) {
+    throw new Error(`Pack reference "${key}" was not resolved`);
+  }
   return value;
 }

@@ -27,12 +27,18 @@ export async function resolvePackFile(directory: string, file: string): Promise<
 /** Reads YAML, or else front matter whose following text becomes the field `body`. */
 export async function readPackFile(directory: string, file: string): Promise<unknown> {
   const filePath = await resolvePackFile(directory, file);
-  if (filePath === null) throw createPackError(file, `There is no such file in ${directory}.`);
+  if (filePath === null) {
+    throw createPackError(file, `There is no such file in ${directory}.`);
+  }
   const text = decodeText(await readFile(filePath), file);
-  if (file.toLowerCase().endsWith('.yaml')) return parseYaml(text, file);
+  if (file.toLowerCase().endsWith('.yaml')) {
+    return parseYaml(text, file);
+  }
 
   const [, frontMatter, body] = FRONT_MATTER_PATTERN.exec(text) ?? [];
-  if (!frontMatter) throw createPackError(file, 'Please start with fields between two --- lines.');
+  if (!frontMatter) {
+    throw createPackError(file, 'Please start with fields between two --- lines.');
+  }
   return Object.assign({}, parseYaml(frontMatter, file), { body });
 }
 
@@ -53,7 +59,9 @@ export function parseFields<Fields>(
   source: string,
 ): Fields {
   const result = schema.safeParse(value, { reportInput: true });
-  if (result.success) return result.data;
+  if (result.success) {
+    return result.data;
+  }
   const [issue] = result.error.issues;
   // Authors count weeks and list items from 1.
   const field = issue?.path.map((key) => (typeof key === 'number' ? key + 1 : key)).join('.');

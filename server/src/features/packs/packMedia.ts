@@ -59,7 +59,9 @@ function listMediaReferences({ tracks, wisdomItems }: Pack): MediaReference[] {
     references.push({ source, field: 'audio', file: fields.audio });
   }
   for (const { source, fields } of wisdomItems) {
-    if (fields.image) references.push({ source, field: 'image', file: fields.image });
+    if (fields.image) {
+      references.push({ source, field: 'image', file: fields.image });
+    }
   }
   return references;
 }
@@ -70,10 +72,14 @@ async function stageFile(
   outputPath: string,
 ): Promise<PreparedFile> {
   const inputPath = await resolvePackFile(packDirectory, file);
-  if (inputPath === null) throw createPackError(source, field, `The pack has no file "${file}".`);
+  if (inputPath === null) {
+    throw createPackError(source, field, `The pack has no file "${file}".`);
+  }
   try {
     const prepared = await PREPARERS[field]({ inputPath, outputPath });
-    if (prepared.path === inputPath) await copyFile(inputPath, outputPath);
+    if (prepared.path === inputPath) {
+      await copyFile(inputPath, outputPath);
+    }
     return { ...prepared, path: outputPath };
   } catch (error) {
     throw error instanceof ApiError ? createPackError(source, field, file, error.message) : error;

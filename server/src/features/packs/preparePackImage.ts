@@ -16,9 +16,13 @@ async function getReadyExtension(filePath: string): Promise<'jpg' | 'webp' | nul
   const image = sharp(filePath, { failOn: 'error' });
   const { format, width, height, exif, xmp, iptc } = await image.metadata();
   const mayHoldLocation = Boolean(exif ?? xmp ?? iptc);
-  if (mayHoldLocation || Math.max(width, height) > MAX_SIDE_PIXELS) return null;
+  if (mayHoldLocation || Math.max(width, height) > MAX_SIDE_PIXELS) {
+    return null;
+  }
   // Decoding rejects for a truncated file.
   await image.raw().toBuffer();
-  if (format === 'jpeg') return 'jpg';
+  if (format === 'jpeg') {
+    return 'jpg';
+  }
   return format === 'webp' ? format : null;
 }

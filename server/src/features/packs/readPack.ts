@@ -81,7 +81,9 @@ async function readList<Fields>(
   file: string,
   schema: z.ZodType<Fields>,
 ): Promise<PackEntry<Fields>[]> {
-  if (!existsSync(path.join(packDirectory, file))) return [];
+  if (!existsSync(path.join(packDirectory, file))) {
+    return [];
+  }
   const items = parseFields(listSchema, await readPackFile(packDirectory, file), file) ?? [];
   return items.map(({ slug, ...item }) => {
     const source = `${file}: ${slug}`;

@@ -92,7 +92,9 @@ export class RecordImporter {
       .where('version', '=', known.importedVersion)
       .returning(['id', 'version'])
       .executeTakeFirst();
-    if (row) await this.saveSlug(table, record, row);
+    if (row) {
+      await this.saveSlug(table, record, row);
+    }
   }
 
   private async saveSlug(
@@ -122,7 +124,9 @@ function buildRow(
   { values, publication }: PackRecord,
   firstImportedAt: Date,
 ): PackRecord['values'] & { publishedAt?: Date | string | null } {
-  if (!publication) return values;
+  if (!publication) {
+    return values;
+  }
   const { draft, publishedAt = firstImportedAt } = publication;
   return { ...values, publishedAt: draft ? null : publishedAt };
 }

@@ -21,7 +21,9 @@ export function validatePack(pack: Pack): void {
 function assertUniqueSlugs(entries: PackEntry<unknown>[]): void {
   const slugs = new Set<string>();
   for (const { slug, source } of entries) {
-    if (slugs.has(slug)) throw createPackError(source, 'slug', 'This is used twice.');
+    if (slugs.has(slug)) {
+      throw createPackError(source, 'slug', 'This is used twice.');
+    }
     slugs.add(slug);
   }
 }
@@ -33,7 +35,9 @@ function assertReferencesExist(
 ): void {
   const slugs = new Set(targets.map(({ slug }) => slug));
   for (const { source, field, slug } of references) {
-    if (slugs.has(slug)) continue;
+    if (slugs.has(slug)) {
+      continue;
+    }
     throw createPackError(source, field, `The pack has no ${targetName} called "${slug}".`);
   }
 }

@@ -21,7 +21,9 @@ export async function closeFullBatch(db: Database, groupId: string, week: number
     .where('week', '=', week)
     .forUpdate()
     .execute();
-  if (shares.length < SHARE_BATCH_SIZE) return;
+  if (shares.length < SHARE_BATCH_SIZE) {
+    return;
+  }
 
   const batch: Batch = {
     groupId,

@@ -16,7 +16,9 @@ export function toSharer({ installId, member }: TokenCaller): Sharer {
  * shared as a guest on any install where they are signed in.
  */
 export function matchSharer({ installId, memberId }: Sharer): Expression<SqlBool> {
-  if (memberId === null) return sql`install_id = ${installId}`;
+  if (memberId === null) {
+    return sql`install_id = ${installId}`;
+  }
   const installIds = sql`select install_id from tokens where member_id = ${memberId}`;
   return sql`(member_id = ${memberId} or (member_id is null and install_id in (${installIds})))`;
 }

@@ -24,11 +24,15 @@ export async function shareReview(
   const { db, sharer, now } = context;
   const { courseId, week, daysPractised, ease, obstacles } = review;
   const group = await lockGroup(context, courseId);
-  if (!group || group.startDate < getRetentionStartDate(now)) return 'notShared';
+  if (!group || group.startDate < getRetentionStartDate(now)) {
+    return 'notShared';
+  }
 
   const key = { groupId: group.id, week };
   await deletePendingShares(context, review);
-  if (await claimCountedShare(context, key)) return 'counted';
+  if (await claimCountedShare(context, key)) {
+    return 'counted';
+  }
 
   await db
     .insertInto('pendingShares')
@@ -44,7 +48,9 @@ export async function withdrawReview(
 ): Promise<ShareStatus> {
   const group = await lockGroup(context, review.courseId);
   await deletePendingShares(context, review);
-  if (!group) return 'notShared';
+  if (!group) {
+    return 'notShared';
+  }
   const key = { groupId: group.id, week: review.week };
   return (await claimCountedShare(context, key)) ? 'counted' : 'notShared';
 }

@@ -11,7 +11,9 @@ export function registerSiteRoutes({ http }: Server): void {
 
   http.get<{ Params: { '*': string } }>('/admin/*', options, (request, reply) => {
     const filePath = request.params['*'];
-    if (filePath.startsWith('api/')) throw createNotFoundError();
+    if (filePath.startsWith('api/')) {
+      throw createNotFoundError();
+    }
     // Vite puts a content hash in the name of every file under assets/.
     const isImmutable = filePath.startsWith('assets/');
     return reply

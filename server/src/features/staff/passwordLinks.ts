@@ -57,7 +57,9 @@ export async function requestPasswordLink(
   await consumeAttempt(context, NETWORK_THROTTLE, clientAddress);
   await consumeAttempt(context, MAILBOX_THROTTLE, email);
   const staff = await findStaffByEmail(db, email);
-  if (!staff) return;
+  if (!staff) {
+    return;
+  }
   const kind = staff.passwordHash === null ? 'invitation' : 'reset';
   await mailPasswordLink({ db, config, now: clock.now() }, staff, kind);
 }

@@ -29,19 +29,27 @@ export function registerStaffResource(server: Server): void {
       invitationPending: row.passwordHash === null,
     }),
     async toColumns(input, { db }, current) {
-      if (input.email !== current?.email) await assertEmailIsFree(db, input.email);
+      if (input.email !== current?.email) {
+        await assertEmailIsFree(db, input.email);
+      }
       if (current?.role === 'owner' && input.role !== 'owner') {
         await assertAnotherOwnerExists(db, current.id);
       }
       return input;
     },
     async afterSave(staff, { db, now }, previous) {
-      if (staff.email === previous?.email) return;
+      if (staff.email === previous?.email) {
+        return;
+      }
       await deletePasswordLinks(db, staff.id);
-      if (staff.invitationPending) await mailPasswordLink({ db, config, now }, staff, 'invitation');
+      if (staff.invitationPending) {
+        await mailPasswordLink({ db, config, now }, staff, 'invitation');
+      }
     },
     async beforeDelete(staff, { db }) {
-      if (staff.role === 'owner') await assertAnotherOwnerExists(db, staff.id);
+      if (staff.role === 'owner') {
+        await assertAnotherOwnerExists(db, staff.id);
+      }
     },
   });
 
@@ -67,7 +75,9 @@ function getInvitedStaff(db: Database, staffId: string): Promise<StaffRow> {
 }
 
 async function assertEmailIsFree(db: Database, email: string): Promise<void> {
-  if (!(await findStaffByEmail(db, email))) return;
+  if (!(await findStaffByEmail(db, email))) {
+    return;
+  }
   const message = 'Someone on the staff already has this address.';
   throw new ApiError('already_exists', message, { fields: { email: message } });
 }

@@ -38,7 +38,9 @@ export async function exchangeRecords(
     MAX_PAGE_BYTES,
   ]);
   const [row] = (await db.executeQuery<{ page: ChangePage }>(query)).rows;
-  if (!row) throw new Error('exchange_records returned no row');
+  if (!row) {
+    throw new Error('exchange_records returned no row');
+  }
   return row.page;
 }
 

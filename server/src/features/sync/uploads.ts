@@ -18,7 +18,9 @@ type Fields = Record<string, unknown>;
 
 /** A session's end, so that the longer of two reports of one session is the later. */
 function getSessionEnd({ startedAt, listenedSec }: Fields): string | null {
-  if (typeof startedAt !== 'string' || typeof listenedSec !== 'number') return null;
+  if (typeof startedAt !== 'string' || typeof listenedSec !== 'number') {
+    return null;
+  }
   return new Date(Date.parse(startedAt) + listenedSec * 1000).toJSON();
 }
 
@@ -75,7 +77,9 @@ export function parseUploads(
     }
     const upload = addVersion(normalizeRecord(result.data, now));
     const duplicate = uploadsById.get(upload.id);
-    if (!duplicate || upload.updatedAt >= duplicate.updatedAt) uploadsById.set(upload.id, upload);
+    if (!duplicate || upload.updatedAt >= duplicate.updatedAt) {
+      uploadsById.set(upload.id, upload);
+    }
   }
   return { uploads: [...uploadsById.values()], rejected };
 }

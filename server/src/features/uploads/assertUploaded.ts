@@ -13,7 +13,9 @@ export async function assertUploaded(
   db: Database,
   { field, key, contentTypePrefix }: MediaReference,
 ): Promise<void> {
-  if (key === null) return;
+  if (key === null) {
+    return;
+  }
   const file = await db
     .selectFrom('mediaFiles')
     .select('contentType')

@@ -21,7 +21,9 @@ sharp.cache(false);
 /** Converts a photo to an upright, phone-sized JPEG with no metadata, and so no location. */
 export async function prepareImage({ inputPath, outputPath }: UploadPaths): Promise<PreparedFile> {
   const fileType = await fileTypeFromFile(inputPath).catch(() => undefined);
-  if (fileType?.ext === 'heic') throw createUnsupportedFileError(MESSAGES.heic);
+  if (fileType?.ext === 'heic') {
+    throw createUnsupportedFileError(MESSAGES.heic);
+  }
   if (!READABLE_EXTENSIONS.includes(fileType?.ext ?? '')) {
     throw createUnsupportedFileError(MESSAGES.unknownFormat);
   }

@@ -23,9 +23,13 @@ export async function receiveFile(
   }
 
   const part = await writeFilePart(request, maxBytes, filePath);
-  if (!part) throw new ApiError('invalid_request', INCOMPLETE_MESSAGE);
+  if (!part) {
+    throw new ApiError('invalid_request', INCOMPLETE_MESSAGE);
+  }
   // The parser cuts the stream at `maxBytes` without an error.
-  if (part.file.truncated) throw new ApiError('payload_too_large', tooLargeMessage);
+  if (part.file.truncated) {
+    throw new ApiError('payload_too_large', tooLargeMessage);
+  }
   return part.filename;
 }
 
@@ -37,12 +41,16 @@ async function writeFilePart(
 ): Promise<MultipartFile | undefined> {
   try {
     const part = await request.file({ limits: { fileSize: maxBytes } });
-    if (part) await pipeline(part.file, createWriteStream(filePath));
+    if (part) {
+      await pipeline(part.file, createWriteStream(filePath));
+    }
     return part;
   } catch (error) {
     // A browser reads the response only after it has sent the whole body, so the rest is discarded.
     request.raw.unpipe().resume();
-    if (isFileSystemError(error)) throw error;
+    if (isFileSystemError(error)) {
+      throw error;
+    }
     return undefined;
   }
 }

@@ -55,7 +55,9 @@ export function matchArrayElement(column: string, element: unknown): Condition {
 }
 
 function listSearchConditions(searchText: string, columns: readonly string[]): Condition[] {
-  if (columns.length === 0) return [];
+  if (columns.length === 0) {
+    return [];
+  }
   const text = sql`concat_ws(' ', ${sql.join(columns.map((column) => sql.ref(column)))})`;
   const terms = searchText.match(/\S+/g) ?? [];
   return terms.map((term) => sql`${text} ilike ${toLikePattern(term)}`);

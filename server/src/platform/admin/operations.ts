@@ -56,7 +56,9 @@ export async function updateRecord<Row, Item extends AdminRecord, Input>(
   const current = await readRecord(resource, context, id);
 
   const changedFields = listChangedFields(current, changes);
-  if (changedFields.length === 0) return current;
+  if (changedFields.length === 0) {
+    return current;
+  }
   if (version !== undefined && version !== current.version) {
     throw new ApiError(
       'edit_conflict',
@@ -110,7 +112,9 @@ function listChangedFields(current: Record<string, unknown>, changes: object): s
 /** Checks the rules that span several fields, which a partial update alone cannot show. */
 function parseInput<Input>(schema: z.ZodType<Input>, values: object): Input {
   const result = schema.safeParse(values);
-  if (result.success) return result.data;
+  if (result.success) {
+    return result.data;
+  }
   const [issue] = result.error.issues;
   throw issue ? createFieldError(issue.path.join('.'), issue.message) : result.error;
 }

@@ -6,7 +6,9 @@ import { type Condition, MATCH_ALL } from './listing';
 
 /** Converts a request's `publishedAt` to its column value. */
 export function resolvePublishedAt(publishedAt: string | null, now: Date): Date | null {
-  if (publishedAt === null) return null;
+  if (publishedAt === null) {
+    return null;
+  }
   return publishedAt === PUBLISH_NOW ? now : new Date(publishedAt);
 }
 
@@ -14,7 +16,9 @@ export function toPublishingFields(
   publishedAt: Date | null,
   now: Date,
 ): { publishedAt: Instant | null; status: PublishStatus } {
-  if (publishedAt === null) return { publishedAt, status: 'draft' };
+  if (publishedAt === null) {
+    return { publishedAt, status: 'draft' };
+  }
   return {
     publishedAt: publishedAt.toISOString(),
     status: publishedAt > now ? 'scheduled' : 'published',

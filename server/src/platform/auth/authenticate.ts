@@ -55,7 +55,9 @@ function findBearer(context: Context, request: FastifyRequest): Promise<TokenCal
 }
 
 function requireParticipant(caller: TokenCaller | null): ParticipantCaller {
-  if (!caller) throw new ApiError('unauthenticated', 'Please enter your access code or sign in.');
+  if (!caller) {
+    throw new ApiError('unauthenticated', 'Please enter your access code or sign in.');
+  }
   if (!caller.code) {
     throw new ApiError('code_revoked', 'This access code has ended. Please enter a new one.');
   }
@@ -63,7 +65,9 @@ function requireParticipant(caller: TokenCaller | null): ParticipantCaller {
 }
 
 function requireAccount(caller: TokenCaller | null): AccountCaller {
-  if (!caller) throw new ApiError('unauthenticated', 'Please sign in.');
+  if (!caller) {
+    throw new ApiError('unauthenticated', 'Please sign in.');
+  }
   if (!caller.member) {
     throw new ApiError('membership_required', 'Please register or sign in to do this.');
   }
@@ -71,12 +75,16 @@ function requireAccount(caller: TokenCaller | null): AccountCaller {
 }
 
 function requireStaff(staff: StaffCaller | null): StaffCaller {
-  if (!staff) throw new ApiError('unauthenticated', 'Please sign in to the console.');
+  if (!staff) {
+    throw new ApiError('unauthenticated', 'Please sign in to the console.');
+  }
   return staff;
 }
 
 function requireOwner(caller: StaffCaller | null): StaffCaller {
   const staff = requireStaff(caller);
-  if (staff.role !== 'owner') throw new ApiError('forbidden', 'Only an owner can do this.');
+  if (staff.role !== 'owner') {
+    throw new ApiError('forbidden', 'Only an owner can do this.');
+  }
   return staff;
 }

@@ -36,7 +36,9 @@ export async function verifyPassword(
   passwordHash: string | null | undefined,
   password: string,
 ): Promise<boolean> {
-  if (passwordHash) return verify(passwordHash, normalizePassword(password));
+  if (passwordHash) {
+    return verify(passwordHash, normalizePassword(password));
+  }
   await hashPassword(password);
   return false;
 }
@@ -67,7 +69,9 @@ export async function assertStrongPassword(
     ...PRODUCT_WORDS,
     ...personalWords,
   ]);
-  if (score >= MIN_SCORE) return;
+  if (score >= MIN_SCORE) {
+    return;
+  }
 
   const weakness = WEAKNESS_BY_WARNING[feedback.warning ?? ''] ?? 'That password is too common.';
   const message = `${weakness} A few unrelated words work well.`;

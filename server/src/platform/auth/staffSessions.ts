@@ -50,7 +50,9 @@ export async function findStaffCaller(
   request: FastifyRequest,
 ): Promise<StaffCaller | null> {
   const token = request.cookies[STAFF_COOKIE_NAME];
-  if (!token) return null;
+  if (!token) {
+    return null;
+  }
   const staff = await db
     .selectFrom('staffSessions')
     .innerJoin('staff', 'staff.id', 'staffSessions.staffId')

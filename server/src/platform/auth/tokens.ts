@@ -34,13 +34,19 @@ export async function findTokenCaller(
   { db, clock }: Pick<Server, 'db' | 'clock'>,
   token: string | null,
 ): Promise<TokenCaller | null> {
-  if (token === null) return null;
+  if (token === null) {
+    return null;
+  }
   const caller = await getTokenLoader(db).load(hashSecret(token));
-  if (!caller) return null;
+  if (!caller) {
+    return null;
+  }
 
   const now = clock.now();
   const remainingMs = Date.parse(caller.expiresAt) - now.getTime();
-  if (remainingMs <= 0) return null;
+  if (remainingMs <= 0) {
+    return null;
+  }
   if (remainingMs < TOKEN_LIFETIME_MS - RENEWAL_INTERVAL_MS) {
     const expiresAt = addMilliseconds(now, TOKEN_LIFETIME_MS);
     await db.updateTable('tokens').set({ expiresAt }).where('id', '=', caller.tokenId).execute();

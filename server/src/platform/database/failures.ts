@@ -17,7 +17,9 @@ const UNAVAILABLE_MESSAGE = /^(Connection terminated|timeout exceeded|Client has
 
 /** Whether `error` broke a unique constraint: the one named `constraint`, if that is given. */
 export function isUniqueViolation(error: unknown, constraint?: string): boolean {
-  if (!(error instanceof pg.DatabaseError) || error.code !== UNIQUE_VIOLATION) return false;
+  if (!(error instanceof pg.DatabaseError) || error.code !== UNIQUE_VIOLATION) {
+    return false;
+  }
   return constraint === undefined || error.constraint === constraint;
 }
 
@@ -30,13 +32,17 @@ export function isUnknownDatabase(error: unknown): boolean {
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {
-  if (UNAVAILABLE_CODE.test(getErrorCode(error))) return true;
+  if (UNAVAILABLE_CODE.test(getErrorCode(error))) {
+    return true;
+  }
   return error instanceof Error && UNAVAILABLE_MESSAGE.test(error.message);
 }
 
 /** A sentence for the operator, or null if `error` is not a failure to use PostgreSQL. */
 export function describeConnectionFailure(error: unknown): string | null {
-  if (!(error instanceof Error)) return null;
+  if (!(error instanceof Error)) {
+    return null;
+  }
   const code = getErrorCode(error);
   if (isDatabaseUnavailable(error)) {
     return 'PostgreSQL is not answering: start it, or set DATABASE_URL to where it runs.';

@@ -39,7 +39,9 @@ export async function createHttpServer(
 
   await http.register(cookie);
   await http.register(staticFiles, { serve: false, cacheControl: false });
-  if (config.corsOrigins.length > 0) await allowOrigins(http, config.corsOrigins);
+  if (config.corsOrigins.length > 0) {
+    await allowOrigins(http, config.corsOrigins);
+  }
   return http;
 }
 

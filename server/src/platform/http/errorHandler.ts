@@ -47,8 +47,11 @@ export function handleError(
   const { code, message, details } = toApiError(error);
   const status = ERROR_STATUS[code];
   const logEntry = { req: request, status, errorCode: code };
-  if (status >= 500) request.log.error({ ...logEntry, err: error }, 'Request failed');
-  else request.log.info(logEntry, 'Request refused');
+  if (status >= 500) {
+    request.log.error({ ...logEntry, err: error }, 'Request failed');
+  } else {
+    request.log.info(logEntry, 'Request refused');
+  }
 
   const body: ErrorResponse = { error: { code, message, fields: details.fields } };
   reply
@@ -70,7 +73,9 @@ export function handleClientError(error: Error, socket: Socket): void {
     'content-type: application/json',
     `content-length: ${Buffer.byteLength(body)}`,
   ];
-  if (socket.writable) socket.write([...headerLines, '', body].join('\r\n'));
+  if (socket.writable) {
+    socket.write([...headerLines, '', body].join('\r\n'));
+  }
   socket.destroy();
 }
 
@@ -79,18 +84,30 @@ export function createNotFoundError(): ApiError {
 }
 
 function toApiError(error: RequestError): ApiError {
-  if (error instanceof ApiError) return error;
-  if (error.validation) return createValidationError(error.validation);
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error.validation) {
+    return createValidationError(error.validation);
+  }
   const code = classifyError(error);
   return new ApiError(code, MESSAGES[code], { headers: error.headers });
 }
 
 function classifyError(error: RequestError): GenericErrorCode {
   const { statusCode = 500 } = error;
-  if (statusCode < 500) return CODE_BY_STATUS[statusCode] ?? 'invalid_request';
-  if (isUniqueViolation(error)) return 'already_exists';
-  if (isForeignKeyViolation(error)) return 'edit_conflict';
-  if (isDatabaseUnavailable(error)) return 'service_unavailable';
+  if (statusCode < 500) {
+    return CODE_BY_STATUS[statusCode] ?? 'invalid_request';
+  }
+  if (isUniqueViolation(error)) {
+    return 'already_exists';
+  }
+  if (isForeignKeyViolation(error)) {
+    return 'edit_conflict';
+  }
+  if (isDatabaseUnavailable(error)) {
+    return 'service_unavailable';
+  }
   return DISK_FULL_CODES.includes(getErrorCode(error)) ? 'storage_full' : 'internal_error';
 }
 
@@ -98,8 +115,12 @@ function createValidationError(issues: NonNullable<FastifyError['validation']>):
   const fields = new Map<string, string>();
   for (const { instancePath, message = MESSAGES.invalid_request } of issues) {
     const path = instancePath.slice(1).replaceAll('/', '.');
-    if (path !== '' && !fields.has(path)) fields.set(path, message);
-    if (fields.size === MAX_REPORTED_FIELDS) break;
+    if (path !== '' && !fields.has(path)) {
+      fields.set(path, message);
+    }
+    if (fields.size === MAX_REPORTED_FIELDS) {
+      break;
+    }
   }
   const message = issues[0]?.message ?? MESSAGES.invalid_request;
   return new ApiError('invalid_request', message, { fields: Object.fromEntries(fields) });

@@ -26,8 +26,14 @@ export function renderMarkdown(markdown: string): Html {
 }
 
 function renderValue(value: HtmlValue): string {
-  if (value === null || value === false) return '';
-  if (Array.isArray(value)) return value.map(renderValue).join('');
-  if (typeof value === 'object') return value.markup;
+  if (value === null || value === false) {
+    return '';
+  }
+  if (Array.isArray(value)) {
+    return value.map(renderValue).join('');
+  }
+  if (typeof value === 'object') {
+    return value.markup;
+  }
   return String(value).replace(/[&<>"']/g, (character) => ENTITIES[character] ?? character);
 }

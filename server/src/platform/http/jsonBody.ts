@@ -29,7 +29,9 @@ function findSizeError(body: unknown): ApiError | null {
     if (values.length + children.length > MAX_JSON_VALUES) {
       return new ApiError('payload_too_large', 'That is too many items to send at once.');
     }
-    for (const child of children) values.push(child);
+    for (const child of children) {
+      values.push(child);
+    }
   }
   return null;
 }

@@ -57,7 +57,9 @@ export function registerRouteWithAuthenticator<R extends Route, Caller>(
     config: { access: route.access },
     // Runs before the body is read, so a stranger can make the server parse nothing.
     onRequest: async (request) => {
-      if (isConsoleRoute(route)) assertSameOrigin(request, server.config.publicUrl);
+      if (isConsoleRoute(route)) {
+        assertSameOrigin(request, server.config.publicUrl);
+      }
       callers.set(request, await authenticate(request));
     },
     handler: async (request, reply) => {

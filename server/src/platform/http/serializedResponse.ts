@@ -33,7 +33,9 @@ export function negotiateResponse(reply: FastifyReply, response: SerializedRespo
     reply.status(304);
     return Buffer.alloc(0);
   }
-  if (!ACCEPTS_GZIP.test(encodings)) return response.body;
+  if (!ACCEPTS_GZIP.test(encodings)) {
+    return response.body;
+  }
   reply.header('content-encoding', 'gzip');
   return response.gzipBody;
 }

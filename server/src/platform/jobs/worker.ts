@@ -53,7 +53,9 @@ async function superviseRunner(server: Server, signal: AbortSignal): Promise<voi
     const failure = await run({ ...buildRunnerOptions(server), pgPool })
       .then((runner) => Promise.race([runner.promise, aborted.then(() => runner.stop())]))
       .catch((error: unknown) => error);
-    if (signal.aborted) break;
+    if (signal.aborted) {
+      break;
+    }
     server.http.log.error({ err: failure }, 'Job runner stopped, and will restart');
     await setTimeout(RESTART_DELAY_MS);
   }

@@ -25,7 +25,9 @@ export function queueMail(
 export function registerMailDelivery({ jobs, clock, config }: Server, mailer: Mailer): void {
   const key = deriveKey(config.secretKey, KEY_PURPOSE);
   jobs.handle(sendMailJob, async ({ encryptedMail, expiresAtMs = Infinity }) => {
-    if (clock.now().getTime() >= expiresAtMs) return;
+    if (clock.now().getTime() >= expiresAtMs) {
+      return;
+    }
     const mailJson = decryptBytes(key, Buffer.from(encryptedMail, 'base64')).toString();
     await mailer.send(JSON.parse(mailJson) as Mail);
   });

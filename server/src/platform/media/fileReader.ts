@@ -38,7 +38,9 @@ export async function readFileRange(
   response: ServerResponse,
 ): Promise<Buffer | ReadStream> {
   const length = end - start + 1;
-  if (length > MAX_BUFFERED_BYTES) return createReadStream(filePath, { start, end });
+  if (length > MAX_BUFFERED_BYTES) {
+    return createReadStream(filePath, { start, end });
+  }
   const { handle } = await openFiles.forceFetch(filePath);
   const { buffer, bytesRead } = await handle.read(acquireBuffer(response), 0, length, start);
   return buffer.subarray(0, bytesRead);
@@ -47,7 +49,9 @@ export async function readFileRange(
 function acquireBuffer(response: ServerResponse): Buffer {
   const buffer = bufferPool.pop() ?? Buffer.allocUnsafe(MAX_BUFFERED_BYTES);
   response.once('finish', () => {
-    if (bufferPool.length < MAX_POOLED_BUFFERS) bufferPool.push(buffer);
+    if (bufferPool.length < MAX_POOLED_BUFFERS) {
+      bufferPool.push(buffer);
+    }
   });
   return buffer;
 }

@@ -57,7 +57,9 @@ export class MediaStore {
     for (const name of await readdir(this.temporaryDirectory)) {
       const filePath = path.join(this.temporaryDirectory, name);
       const { mtime } = await stat(filePath);
-      if (mtime < modifiedBefore) await rm(filePath, { force: true, recursive: true });
+      if (mtime < modifiedBefore) {
+        await rm(filePath, { force: true, recursive: true });
+      }
     }
   }
 }

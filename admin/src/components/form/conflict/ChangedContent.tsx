@@ -13,7 +13,9 @@ export function ChangedContent({
   base: ReactNode;
   edited: ReactNode;
 }): ReactNode {
-  if (typeof base !== 'string' || typeof edited !== 'string') return edited;
+  if (typeof base !== 'string' || typeof edited !== 'string') {
+    return edited;
+  }
 
   const baseLines = new Set(base.split('\n'));
   const lines = edited.split('\n');

@@ -27,21 +27,35 @@ export function getConflictField<Item extends object>(
 }
 
 function describePublishing(publishedAt: unknown): string {
-  if (publishedAt === null) return 'Draft';
+  if (publishedAt === null) {
+    return 'Draft';
+  }
   return publishedAt === PUBLISH_NOW ? 'Publish now' : `From ${describeValue(publishedAt)}`;
 }
 
 function describeValue(value: unknown): string {
-  if (typeof value === 'string') return describeText(value);
-  if (typeof value === 'number') return String(value);
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (typeof value === 'string') {
+    return describeText(value);
+  }
+  if (typeof value === 'number') {
+    return String(value);
+  }
+  if (typeof value === 'boolean') {
+    return value ? 'Yes' : 'No';
+  }
   const parts = Object.values(value ?? {}).filter((part) => part !== null);
   return parts.map(describeValue).join(Array.isArray(value) ? '\n' : ', ') || 'Left empty';
 }
 
 function describeText(text: string): string {
-  if (instantSchema.safeParse(text).success) return formatInstant(text);
-  if (daySchema.safeParse(text).success) return formatDay(text);
-  if (idSchema.safeParse(text).success) return 'A different choice';
+  if (instantSchema.safeParse(text).success) {
+    return formatInstant(text);
+  }
+  if (daySchema.safeParse(text).success) {
+    return formatDay(text);
+  }
+  if (idSchema.safeParse(text).success) {
+    return 'A different choice';
+  }
   return text || 'Left empty';
 }

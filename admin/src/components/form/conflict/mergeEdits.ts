@@ -49,7 +49,9 @@ export function mergeEdits<Item extends object>(
   }
   // A removed array element has been set to undefined.
   for (const value of Object.values(merged)) {
-    if (Array.isArray(value)) remove(value, isUndefined);
+    if (Array.isArray(value)) {
+      remove(value, isUndefined);
+    }
   }
 
   const conflictPaths = changedPaths.filter(

@@ -23,7 +23,9 @@ interface AnswerCardProps {
 
 export function AnswerCard({ message, onEdit }: AnswerCardProps): ReactElement | null {
   const { reply, answeredAt, answeredBy } = message;
-  if (reply === null || answeredAt === null) return null;
+  if (reply === null || answeredAt === null) {
+    return null;
+  }
   return (
     <SectionCard
       title={answeredBy === null ? 'Answer' : `Answer from ${answeredBy}`}

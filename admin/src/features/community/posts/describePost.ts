@@ -17,7 +17,9 @@ export function describeAudience({ groupName }: ModeratedPost): string {
 
 /** Why a post is in the report queue. */
 export function describeFlag({ status, heldWords, reportCount }: ModeratedPost): string {
-  if (heldWords.length > 0) return 'Held by the word list';
+  if (heldWords.length > 0) {
+    return 'Held by the word list';
+  }
   return status === 'hidden'
     ? 'Hidden after reports'
     : `${formatCount(reportCount, 'report')}, still visible`;

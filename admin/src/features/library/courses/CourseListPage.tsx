@@ -48,6 +48,8 @@ export function CourseListPage(): ReactElement {
 }
 
 function PlanBadge({ course: { plan, weeks } }: { course: AdminCourse }): ReactElement {
-  if (plan.length === weeks) return <Badge tone="done">Every week planned</Badge>;
+  if (plan.length === weeks) {
+    return <Badge tone="done">Every week planned</Badge>;
+  }
   return <Badge>{`${plan.length} of ${weeks} weeks planned`}</Badge>;
 }

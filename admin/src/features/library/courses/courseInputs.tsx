@@ -10,7 +10,9 @@ import { useCourses } from './useCourses';
 /** Edits `courseId`. */
 export function CourseInput(): ReactElement {
   const courses = useCourses();
-  if (!courses.data?.length) return <MissingCourses query={courses} />;
+  if (!courses.data?.length) {
+    return <MissingCourses query={courses} />;
+  }
   return (
     <SelectInput
       source="courseId"
@@ -25,7 +27,9 @@ export function CourseInput(): ReactElement {
 /** Edits `courseIds`. */
 export function CoursesInput({ helperText }: { helperText?: string }): ReactElement {
   const courses = useCourses();
-  if (!courses.data?.length) return <MissingCourses query={courses} />;
+  if (!courses.data?.length) {
+    return <MissingCourses query={courses} />;
+  }
   return (
     <CheckboxGroupInput
       source="courseIds"
@@ -46,7 +50,9 @@ export function CourseFilter(): ReactElement {
 
 function MissingCourses({ query }: { query: UseQueryResult }): ReactElement {
   const { isPending, isError, refetch } = query;
-  if (isPending) return <div />;
+  if (isPending) {
+    return <div />;
+  }
   if (isError) {
     return (
       <Alert severity="error" action={<Button onClick={() => void refetch()}>Try again</Button>}>

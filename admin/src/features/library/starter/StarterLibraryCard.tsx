@@ -26,7 +26,9 @@ const SHOWN_COVERS = [
 export function StarterLibraryCard(): ReactElement | null {
   const hasNoCourse = useCourses().data?.length === 0;
   const manifest = useRouteQuery(starterLibraryRoutes.get, {}, { enabled: hasNoCourse });
-  if (!hasNoCourse) return null;
+  if (!hasNoCourse) {
+    return null;
+  }
 
   return (
     <SectionCard title="Begin with the starter library">

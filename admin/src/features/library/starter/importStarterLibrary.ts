@@ -19,7 +19,9 @@ export async function importStarterLibrary(
   function reportProgress({ event }: AxiosProgressEvent): void {
     const request = (event as ProgressEvent<XMLHttpRequest>).target;
     const latest = parseLatestEvent(request?.responseText ?? '');
-    if (latest?.type === 'progress') onProgress(latest.completedCount / latest.totalCount);
+    if (latest?.type === 'progress') {
+      onProgress(latest.completedCount / latest.totalCount);
+    }
   }
 
   const { method, path } = starterLibraryRoutes.import;
@@ -32,7 +34,9 @@ export async function importStarterLibrary(
   });
 
   const outcome = parseLatestEvent(responseText);
-  if (outcome?.type === 'done') return outcome.createdCount;
+  if (outcome?.type === 'done') {
+    return outcome.createdCount;
+  }
   throw new UserFacingError(
     outcome?.type === 'failed' ? outcome.message : 'The import was interrupted. Please try again.',
   );

@@ -16,7 +16,9 @@ export function AssignedTrackWarning({ trackId }: { trackId: string }): ReactEle
     { enabled: isHidden },
   );
 
-  if (!isHidden || !usages?.items.length) return null;
+  if (!isHidden || !usages?.items.length) {
+    return null;
+  }
   return (
     <Alert severity="warning">
       Until this track is published, it will be missing from the daily practice of{' '}

@@ -16,6 +16,8 @@ const TITLE_PATTERNS: [RegExp, TrackCover][] = [
 
 /** Picks a new track's cover, which can be changed afterwards. */
 export function suggestCover({ kind, title }: Pick<Track, 'kind' | 'title'>): TrackCover {
-  if (kind === 'talk') return 'talk';
+  if (kind === 'talk') {
+    return 'talk';
+  }
   return TITLE_PATTERNS.find(([pattern]) => pattern.test(title))?.[1] ?? 'breath';
 }

@@ -28,8 +28,12 @@ export function assembleTrack(steps: RecorderStep[]): Blob {
   }
 
   const parts = steps.flatMap((step) => {
-    if (step.type === 'bell') return [bell];
-    if (step.type === 'pause') return [createSilence(step.durationSec)];
+    if (step.type === 'bell') {
+      return [bell];
+    }
+    if (step.type === 'pause') {
+      return [createSilence(step.durationSec)];
+    }
     return step.take ? [step.take, createSilence(GAP_AFTER_LINE_SEC)] : [];
   });
   return createWav(new Blob(parts));
@@ -37,8 +41,12 @@ export function assembleTrack(steps: RecorderStep[]): Blob {
 
 export function getTrackDurationSec(steps: RecorderStep[]): number {
   return sumBy(steps, (step) => {
-    if (step.type === 'bell') return BELL_DURATION_SEC;
-    if (step.type === 'pause') return step.durationSec;
+    if (step.type === 'bell') {
+      return BELL_DURATION_SEC;
+    }
+    if (step.type === 'pause') {
+      return step.durationSec;
+    }
     return step.take ? getPcmDurationSec(step.take) + GAP_AFTER_LINE_SEC : 0;
   });
 }

@@ -13,7 +13,9 @@ export async function decodeTake(recording: Blob): Promise<Blob> {
   const context = new OfflineAudioContext({ length: 1, sampleRate: SAMPLE_RATE });
   const audio = await context.decodeAudioData(await recording.arrayBuffer()).catch(() => null);
   const samples = audio && processTake(sumChannels(audio).subarray(0, -STOP_NOISE_SAMPLES));
-  if (!samples) throw new UserFacingError(SILENT_MESSAGE);
+  if (!samples) {
+    throw new UserFacingError(SILENT_MESSAGE);
+  }
   return encodePcm(samples);
 }
 

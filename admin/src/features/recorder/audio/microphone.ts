@@ -26,7 +26,9 @@ export interface Capture {
 }
 
 export async function openMicrophone(): Promise<MediaStream> {
-  if (!window.isSecureContext) throw new UserFacingError(INSECURE_MESSAGE);
+  if (!window.isSecureContext) {
+    throw new UserFacingError(INSECURE_MESSAGE);
+  }
   try {
     return await navigator.mediaDevices.getUserMedia({ audio: AUDIO_CONSTRAINTS });
   } catch (cause) {
@@ -36,7 +38,9 @@ export async function openMicrophone(): Promise<MediaStream> {
 }
 
 export function closeMicrophone(stream: MediaStream): void {
-  for (const track of stream.getTracks()) track.stop();
+  for (const track of stream.getTracks()) {
+    track.stop();
+  }
 }
 
 export function startCapture(stream: MediaStream): Capture {

@@ -20,7 +20,9 @@ const MAX_PEAK = 0.9;
 export function processTake(samples: Float32Array): Float32Array | null {
   const levels = measureWindowLevels(samples);
   const maxLevel = measurePeak(levels);
-  if (maxLevel < MIN_AUDIBLE_LEVEL) return null;
+  if (maxLevel < MIN_AUDIBLE_LEVEL) {
+    return null;
+  }
 
   const isSpeech = (level: number): boolean => level >= maxLevel * SPEECH_LEVEL_RATIO;
   const startWindow = Math.max(0, levels.findIndex(isSpeech) - PADDING_WINDOWS);

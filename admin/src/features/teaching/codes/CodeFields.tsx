@@ -60,7 +60,9 @@ function CodeGroupInput(): ReactElement {
 
   function addGroupCourse(groupId: string): void {
     const courseId = groups?.find(({ id }) => id === groupId)?.courseId;
-    if (!courseId) return;
+    if (!courseId) {
+      return;
+    }
     setValue('courseIds', union(getValues('courseIds'), [courseId]), { shouldValidate: true });
   }
 

@@ -47,7 +47,9 @@ export function CodeEditPage(): ReactElement {
 function CodeActions(): ReactElement | null {
   const navigate = useNavigate();
   const code = useRecordContext<AdminCode>();
-  if (!code) return null;
+  if (!code) {
+    return null;
+  }
   return (
     <>
       <DeleteButton

@@ -8,7 +8,11 @@ export function formatPeopleCount({ peopleCount }: AdminCode): string {
 
 /** What revoking or deleting the code does to those who have joined with it. */
 export function describeLockout(code: AdminCode): string {
-  if (code.peopleCount === 0) return 'Nobody is using this code, so nobody will be locked out.';
-  if (!code.active) return `${formatPeopleCount(code)} will stay locked out.`;
+  if (code.peopleCount === 0) {
+    return 'Nobody is using this code, so nobody will be locked out.';
+  }
+  if (!code.active) {
+    return `${formatPeopleCount(code)} will stay locked out.`;
+  }
   return `${formatPeopleCount(code)} will be locked out until you give them another code.`;
 }

@@ -17,7 +17,9 @@ export function CancelEventButton({
   ...buttonProps
 }: { event: AdminEvent } & ButtonProps): ReactElement | null {
   const { groupId, classWeek, status, endsAt } = event;
-  if (!groupId || status !== 'published' || dayjs().isAfter(endsAt)) return null;
+  if (!groupId || status !== 'published' || dayjs().isAfter(endsAt)) {
+    return null;
+  }
   return (
     <DialogButton
       {...buttonProps}

@@ -17,7 +17,9 @@ export function EventTimeInputs(): ReactElement {
 
   function moveEnd({ target }: ChangeEvent<HTMLInputElement>): void {
     const endsAt = dayjs(target.value).add(durationMinutes, 'minute');
-    if (endsAt.isValid()) setValue('endsAt', endsAt.toISOString(), { shouldDirty: true });
+    if (endsAt.isValid()) {
+      setValue('endsAt', endsAt.toISOString(), { shouldDirty: true });
+    }
   }
 
   function updateDuration({ target }: ChangeEvent<HTMLInputElement>): void {

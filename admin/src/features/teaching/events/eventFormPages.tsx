@@ -52,7 +52,9 @@ function EventActions(): ReactElement | undefined {
 
 function ClassNote(): ReactElement | null {
   const event = useRecordContext<AdminEvent>();
-  if (!event?.classWeek || !event.groupId) return null;
+  if (!event?.classWeek || !event.groupId) {
+    return null;
+  }
   return (
     <Alert severity="info" role="note">
       Changes here are for this class only. To move every class, or to add a break,{' '}

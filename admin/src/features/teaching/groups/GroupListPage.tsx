@@ -61,8 +61,12 @@ export function GroupListPage(): ReactElement {
 
 function ProgressBadge({ group }: { group: AdminGroup }): ReactElement {
   const { phase } = getGroupPosition(group);
-  if (phase === 'before') return <Badge>Coming up</Badge>;
-  if (phase === 'break') return <Badge>On a break</Badge>;
+  if (phase === 'before') {
+    return <Badge>Coming up</Badge>;
+  }
+  if (phase === 'break') {
+    return <Badge>On a break</Badge>;
+  }
   return (
     <Badge tone={phase === 'after' ? 'neutral' : 'done'}>
       {upperFirst(describeProgress(group))}

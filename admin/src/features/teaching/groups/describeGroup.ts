@@ -27,8 +27,12 @@ export function describeProgress(group: AdminGroup): string {
 }
 
 function describePeople({ peopleCount, uses, maxUses }: AdminGroup): string {
-  if (uses !== null && maxUses !== null) return `${uses} of ${formatCount(maxUses, 'place')} used`;
-  if (peopleCount === 0) return 'nobody has joined yet';
+  if (uses !== null && maxUses !== null) {
+    return `${uses} of ${formatCount(maxUses, 'place')} used`;
+  }
+  if (peopleCount === 0) {
+    return 'nobody has joined yet';
+  }
   return `${formatCount(peopleCount, 'person has', 'people have')} joined`;
 }
 

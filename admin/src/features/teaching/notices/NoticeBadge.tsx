@@ -6,7 +6,9 @@ import { Badge } from '../../../components/Badge';
 import { PublishBadge } from '../../../components/PublishBadge';
 
 export function NoticeBadge({ notice }: { notice: AdminNotice }): ReactElement {
-  if (notice.status === 'published' && notice.expired) return <Badge tone="neutral">Ended</Badge>;
+  if (notice.status === 'published' && notice.expired) {
+    return <Badge tone="neutral">Ended</Badge>;
+  }
   return (
     <RecordContextProvider value={notice}>
       <PublishBadge />

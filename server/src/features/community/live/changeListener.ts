@@ -61,13 +61,17 @@ export class ChangeListener {
       query_timeout: TIMEOUT_MS,
     });
     const handleFailure = (error: unknown): void => {
-      if (this.connection?.client !== client) return;
+      if (this.connection?.client !== client) {
+        return;
+      }
       void this.close();
       this.handlers.onDisconnect(error);
     };
     client.on('error', handleFailure);
     client.on('notification', ({ payload }) => {
-      if (payload) this.handlers.onChange(JSON.parse(payload) as Change);
+      if (payload) {
+        this.handlers.onChange(JSON.parse(payload) as Change);
+      }
     });
 
     const listening = client.connect().then(() => client.query('listen community_changes'));

@@ -31,7 +31,9 @@ export async function deliverChange(
     closeSockets(excluded, CLOSE_CODES.threadNotFound);
   } else {
     broadcastMessage(included, { type: 'replySaved', reply: toReply(post) });
-    if (!isNew) broadcastMessage(excluded, { type: 'replyRemoved', replyId: postId });
+    if (!isNew) {
+      broadcastMessage(excluded, { type: 'replyRemoved', replyId: postId });
+    }
   }
 }
 

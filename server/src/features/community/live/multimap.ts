@@ -9,7 +9,9 @@ export class Multimap<Value> {
   delete(key: string, value: Value): void {
     const values = this.sets.get(key);
     values?.delete(value);
-    if (values?.size === 0) this.sets.delete(key);
+    if (values?.size === 0) {
+      this.sets.delete(key);
+    }
   }
 
   /** In the order in which they were added. */

@@ -47,12 +47,16 @@ export async function registerLiveRoute(server: Server): Promise<void> {
   await http.register(websocket, {
     options: { maxPayload: MAX_MESSAGE_BYTES },
     errorHandler(error, socket, request) {
-      if (!(error instanceof ApiError)) request.log.warn({ err: error }, 'Socket failed');
+      if (!(error instanceof ApiError)) {
+        request.log.warn({ err: error }, 'Socket failed');
+      }
       socket.close(getCloseCode(error));
     },
     // A closing handshake would let one unresponsive phone delay the shutdown.
     async preClose() {
-      for (const socket of http.websocketServer.clients) socket.terminate();
+      for (const socket of http.websocketServer.clients) {
+        socket.terminate();
+      }
       await subscriptions.close();
     },
   });
@@ -75,6 +79,8 @@ function receiveSubscribeMessage(socket: WebSocket): Promise<SubscribeMessage | 
 }
 
 function getCloseCode(error: Error): number {
-  if (!(error instanceof ApiError)) return CLOSE_CODES.tryAgainLater;
+  if (!(error instanceof ApiError)) {
+    return CLOSE_CODES.tryAgainLater;
+  }
   return error.code === 'not_found' ? CLOSE_CODES.threadNotFound : CLOSE_CODES.accessDenied;
 }

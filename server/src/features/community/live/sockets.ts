@@ -7,13 +7,18 @@ const MAX_BUFFERED_BYTES = 512 * 1024;
 export function broadcastMessage(sockets: WebSocket[], message: ServerMessage): void {
   const payload = Buffer.from(JSON.stringify(message));
   for (const socket of sockets) {
-    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-    else socket.send(payload, { binary: false });
+    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
+      socket.terminate();
+    } else {
+      socket.send(payload, { binary: false });
+    }
   }
 }
 
 export function closeSockets(sockets: WebSocket[], closeCode: number): void {
-  for (const socket of sockets) socket.close(closeCode);
+  for (const socket of sockets) {
+    socket.close(closeCode);
+  }
 }
 
 /** Drops `socket` once it has left a ping unanswered for a whole interval. */

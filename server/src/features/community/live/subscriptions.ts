@@ -44,8 +44,12 @@ export class Subscriptions {
     const caller = requireMember(await findTokenCaller(this.server, message.token));
     const viewer = toViewer(caller);
     const thread = await getVisiblePost(this.server.db, viewer, 'thread', message.threadId);
-    if (socket.readyState !== socket.OPEN) return;
-    if (generation !== this.generation) return this.subscribe(socket, message);
+    if (socket.readyState !== socket.OPEN) {
+      return;
+    }
+    if (generation !== this.generation) {
+      return this.subscribe(socket, message);
+    }
 
     const grantIds = [caller.tokenId, caller.member.id, caller.code.id];
     this.addSubscription({ ...viewer, socket, threadId: thread.id, grantIds });
@@ -60,10 +64,14 @@ export class Subscriptions {
   private addSubscription(subscription: Subscription): void {
     const { socket, threadId, grantIds, memberId } = subscription;
     this.byThread.add(threadId, subscription);
-    for (const grantId of grantIds) this.byGrant.add(grantId, subscription);
+    for (const grantId of grantIds) {
+      this.byGrant.add(grantId, subscription);
+    }
     socket.on('close', () => {
       this.byThread.delete(threadId, subscription);
-      for (const grantId of grantIds) this.byGrant.delete(grantId, subscription);
+      for (const grantId of grantIds) {
+        this.byGrant.delete(grantId, subscription);
+      }
     });
     // The oldest are closed, since a phone that changes network leaves dead sockets behind.
     const excess = this.byGrant.get(memberId).slice(0, -MAX_SOCKETS_PER_MEMBER);
@@ -81,7 +89,9 @@ export class Subscriptions {
 
   private async deliverToThread(change: PostChange): Promise<void> {
     const subscriptions = this.byThread.get(change.threadId);
-    if (subscriptions.length === 0) return;
+    if (subscriptions.length === 0) {
+      return;
+    }
     try {
       await deliverChange(this.server.db, change, subscriptions);
     } catch (error) {
@@ -98,5 +108,7 @@ export class Subscriptions {
 }
 
 function closeSubscriptions(subscriptions: Subscription[], closeCode: number): void {
-  for (const { socket } of subscriptions) socket.close(closeCode);
+  for (const { socket } of subscriptions) {
+    socket.close(closeCode);
+  }
 }

@@ -38,16 +38,28 @@ export async function inspectAudio(input: Input, filePath: string): Promise<Audi
 }
 
 async function readAudioDetails(input: Input, filePath: string): Promise<AudioDetails> {
-  if (!(await input.canRead())) throw createUnsupportedFileError(MESSAGES.unknownFormat);
-  if (await input.getPrimaryVideoTrack()) throw createUnsupportedFileError(MESSAGES.video);
+  if (!(await input.canRead())) {
+    throw createUnsupportedFileError(MESSAGES.unknownFormat);
+  }
+  if (await input.getPrimaryVideoTrack()) {
+    throw createUnsupportedFileError(MESSAGES.video);
+  }
   const track = await input.getPrimaryAudioTrack();
-  if (!track) throw createUnsupportedFileError(MESSAGES.unknownFormat);
+  if (!track) {
+    throw createUnsupportedFileError(MESSAGES.unknownFormat);
+  }
 
   const extension = await getExtension(input, track);
   const { durationSec, isIntact } = await MEASURE_BY_EXTENSION[extension](track, filePath);
-  if (!isIntact) throw createUnsupportedFileError(MESSAGES.damaged);
-  if (durationSec < MIN_DURATION_SEC) throw createUnsupportedFileError(MESSAGES.tooShort);
-  if (durationSec > LIMITS.practiceMinutes * 60) throw createUnsupportedFileError(MESSAGES.tooLong);
+  if (!isIntact) {
+    throw createUnsupportedFileError(MESSAGES.damaged);
+  }
+  if (durationSec < MIN_DURATION_SEC) {
+    throw createUnsupportedFileError(MESSAGES.tooShort);
+  }
+  if (durationSec > LIMITS.practiceMinutes * 60) {
+    throw createUnsupportedFileError(MESSAGES.tooLong);
+  }
 
   const { title } = await input.getMetadataTags();
   return { extension, durationSec: Math.round(durationSec), title };
@@ -55,8 +67,14 @@ async function readAudioDetails(input: Input, filePath: string): Promise<AudioDe
 
 async function getExtension(input: Input, track: InputAudioTrack): Promise<AudioExtension> {
   const format = await input.getFormat();
-  if (format === WAVE) return 'wav';
-  if (format === MP3) return 'mp3';
-  if (format === MP4 && (await track.getCodec()) === 'aac') return 'm4a';
+  if (format === WAVE) {
+    return 'wav';
+  }
+  if (format === MP3) {
+    return 'mp3';
+  }
+  if (format === MP4 && (await track.getCodec()) === 'aac') {
+    return 'm4a';
+  }
   throw createUnsupportedFileError(MESSAGES.unplayable);
 }

@@ -57,7 +57,9 @@ async function reachesDeclaredDuration(
 
 async function readId3TagSize(filePath: string): Promise<number> {
   const header = await readBytes(filePath, 0, ID3_HEADER_BYTES);
-  if (header.toString('latin1', 0, 3) !== 'ID3') return 0;
+  if (header.toString('latin1', 0, 3) !== 'ID3') {
+    return 0;
+  }
   // The last four bytes hold the size, with seven bits in each.
   return ID3_HEADER_BYTES + header.subarray(-4).reduce((size, byte) => size * 128 + byte, 0);
 }

@@ -34,7 +34,9 @@ export async function sumMp3Frames(filePath: string, startOffset: number): Promi
     let offset = 0;
     while (offset + HEADER_BYTES <= buffer.length) {
       const frame = parseFrameHeader(buffer.readUInt32BE(offset));
-      if (frame && offset + frame.bytes > buffer.length) break;
+      if (frame && offset + frame.bytes > buffer.length) {
+        break;
+      }
       // Random bytes can resemble a header, so a frame counts only directly after another.
       if (frame && isSynchronized) {
         total.bytes += frame.bytes;
@@ -49,12 +51,16 @@ export async function sumMp3Frames(filePath: string, startOffset: number): Promi
 }
 
 function parseFrameHeader(header: number): FrameSpan | null {
-  if (((header >>> 16) & SYNC_AND_LAYER_MASK) !== SYNC_AND_LAYER_THREE) return null;
+  if (((header >>> 16) & SYNC_AND_LAYER_MASK) !== SYNC_AND_LAYER_THREE) {
+    return null;
+  }
   const version = MPEG_VERSIONS[(header >>> 19) & 0b11];
   const kbps = version?.kbps[(header >>> 12) & 0b1111];
   const sampleRate = version?.sampleRates[(header >>> 10) & 0b11];
   const paddingBytes = (header >>> 9) & 0b1;
-  if (!version || !kbps || !sampleRate) return null;
+  if (!version || !kbps || !sampleRate) {
+    return null;
+  }
   return {
     bytes: Math.floor((version.sampleCount * kbps * 1000) / 8 / sampleRate) + paddingBytes,
     durationSec: version.sampleCount / sampleRate,

@@ -21,7 +21,9 @@ export async function prepareAudio(
   });
   try {
     const { extension, ...details } = await inspectAudio(input, inputPath);
-    if (extension !== 'wav') return { ...details, extension, path: inputPath };
+    if (extension !== 'wav') {
+      return { ...details, extension, path: inputPath };
+    }
     await compressToAac(input, outputPath, signal);
     return { ...details, extension: 'm4a', path: outputPath };
   } finally {

@@ -7,7 +7,9 @@ import { DAYS_LABELS, describePractice } from './practices';
 /** A week's whole plan as plain text, for the conflict dialog. */
 export function WeekSummary({ week }: { week: CourseWeek | undefined }): string {
   const { data: tracks = [] } = useTracks();
-  if (!week) return 'Not planned';
+  if (!week) {
+    return 'Not planned';
+  }
 
   const { theme, assignments, worksheet } = week;
   const assignmentLines = assignments.map(

@@ -23,7 +23,9 @@ export function WeekTabs({
   onSelect,
 }: WeekTabsProps): ReactElement {
   function describeWeek(index: number): string {
-    if (hasError(index)) return `Week ${index + 1}, please check`;
+    if (hasError(index)) {
+      return `Week ${index + 1}, please check`;
+    }
     return index < plannedCount ? `Week ${index + 1}` : `Week ${index + 1}, not planned`;
   }
 

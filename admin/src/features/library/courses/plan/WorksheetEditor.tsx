@@ -30,7 +30,9 @@ export function WorksheetEditor({
   const [removedWorksheet, setRemovedWorksheet] = useState(NEW_WORKSHEET);
 
   function toggleWorksheet(): void {
-    if (worksheet) setRemovedWorksheet(worksheet);
+    if (worksheet) {
+      setRemovedWorksheet(worksheet);
+    }
     onChange(worksheet ? null : removedWorksheet);
   }
 
