@@ -46,7 +46,9 @@ describe('signing in', () => {
   test('stops after ten wrong passwords, for that account only', async () => {
     const [member, classmate] = [await registerMember(server), await registerMember(server)];
 
-    for (let count = 0; count < 10; count += 1) await logIn({ ...member, password: 'wrong' });
+    for (let count = 0; count < 10; count += 1) {
+      await logIn({ ...member, password: 'wrong' });
+    }
 
     expect([(await logIn(member)).status, (await logIn(classmate)).status]).toEqual([429, 200]);
   });
