@@ -4,6 +4,9 @@ import { useEffect, useState } from 'react';
 import { runInBackground } from '../../services/crashService';
 import { searchNotes } from '../../utils/journal/noteSearch';
 
+/** Laying out thousands of matches takes a frame, so it waits for a pause in the typing. */
+const DEBOUNCE_MS = 120;
+
 /** Null while nothing is searched for. The previous matches remain until the next are found. */
 export function useNoteSearch(notes: readonly Note[], query: string): readonly Note[] | null {
   const [matches, setMatches] = useState<readonly Note[] | null>(null);
@@ -18,13 +21,18 @@ export function useNoteSearch(notes: readonly Note[], query: string): readonly N
       return undefined;
     }
     const controller = new AbortController();
-    const search = searchNotes(notes, query, controller.signal).then((newMatches) => {
-      if (newMatches) {
-        setMatches(newMatches);
-      }
-    });
-    runInBackground(search, 'searchNotes');
-    return () => controller.abort();
+    const timer = setTimeout(() => {
+      const search = searchNotes(notes, query, controller.signal).then((newMatches) => {
+        if (newMatches) {
+          setMatches(newMatches);
+        }
+      });
+      runInBackground(search, 'searchNotes');
+    }, DEBOUNCE_MS);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
   }, [notes, query, hasQuery]);
 
   return matches;
