@@ -53,7 +53,7 @@ describe('joining', () => {
     );
   });
 
-  test("refuses an unknown code in the spec's words", async () => {
+  test('refuses an unknown code with "Code not recognised"', async () => {
     const { status, body } = await validateCode('NOT-A-CODE');
 
     expect(status).toBe(422);
