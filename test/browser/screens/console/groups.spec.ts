@@ -46,3 +46,11 @@ test('codes, notices and events, with long titles', async ({
   await page.getByRole('link', { name: 'Class 8' }).first().click();
   await checkPage(page, 'event-edit', 'this class only');
 });
+
+test('a revoked code', async ({ emptyBackend: server, openConsole }) => {
+  const { id } = await server.factory.createCode({ active: false });
+  const page = await openConsole({ server });
+
+  await checkRoute(page, 'code-revoked', `/codes/${id}`, 'Who can join');
+  await checkDialog(page, 'code-restore', 'Restore', /^Restore .*\?$/);
+});

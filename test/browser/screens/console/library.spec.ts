@@ -87,3 +87,14 @@ test('uploads and the recorder', async ({ emptyBackend: server, openConsole }) =
   await uploadFixtures(page, ['video.mp4', 'tagged.mp3']);
   await checkPage(page, 'tracks-upload', '3 sec long');
 });
+
+test('the forms for new records', async ({ emptyBackend: server, openConsole }) => {
+  await server.factory.createCourse();
+  const page = await openConsole({ server });
+
+  await checkRoute(page, 'reading-new', '/readings/create', 'New reading');
+  await checkRoute(page, 'post-new', '/blog/create', 'Practice checklist');
+  await checkRoute(page, 'resource-new', '/resources/create', 'Web address');
+  await checkRoute(page, 'wisdom-new', '/wisdom/create', 'How it looks on a phone');
+  await checkRoute(page, 'event-new', '/events/create', 'New event');
+});
