@@ -29,11 +29,14 @@ export async function importLibrary(
 
 /** Adds each course to the tracks that its plan assigns, so that its participants can play them. */
 function linkAssignedTracks(pack: PackEntries): PackEntries {
+  const courseSlugsByTrack = new Map<string, string[]>();
+  for (const course of pack.courses) {
+    for (const { slug } of listTrackReferences(course)) {
+      courseSlugsByTrack.set(slug, union(courseSlugsByTrack.get(slug) ?? [], [course.slug]));
+    }
+  }
   const tracks = pack.tracks.map((track) => {
-    const assigningSlugs = pack.courses
-      .filter((course) => listTrackReferences(course).some(({ slug }) => slug === track.slug))
-      .map(({ slug }) => slug);
-    const courses = union(track.fields.courses, assigningSlugs);
+    const courses = union(track.fields.courses, courseSlugsByTrack.get(track.slug) ?? []);
     return { ...track, fields: { ...track.fields, courses } };
   });
   return { ...pack, tracks };
