@@ -19,7 +19,10 @@ export function toCourse({ id, name, description, weeks, order, plan }: Row<'cou
   return { id, name, description, weeks, order, plan };
 }
 
-export function toTrack(row: PublishedRow<'tracks'> & { bytes: number; md5: string }): Track {
+/** The fields that participants and the console both receive. */
+export function toTrackFields(
+  row: Row<'tracks'>,
+): Omit<Track, 'audioBytes' | 'audioMd5' | 'publishedAt'> {
   return {
     id: row.id,
     kind: row.kind,
@@ -30,9 +33,15 @@ export function toTrack(row: PublishedRow<'tracks'> & { bytes: number; md5: stri
     cover: row.cover,
     durationSec: row.durationSec,
     audioKey: row.audioKey,
+    syntheticVoice: row.syntheticVoice,
+  };
+}
+
+export function toTrack(row: PublishedRow<'tracks'> & { bytes: number; md5: string }): Track {
+  return {
+    ...toTrackFields(row),
     audioBytes: row.bytes,
     audioMd5: row.md5,
-    syntheticVoice: row.syntheticVoice,
     publishedAt: row.publishedAt.toISOString(),
   };
 }

@@ -14,6 +14,7 @@ import { createFieldError, toAdminRecord } from '../../platform/admin/resource';
 import type { Database } from '../../platform/database/database';
 import type { Tracks } from '../../platform/database/schema';
 import type { Server } from '../../platform/server';
+import { toTrackFields } from '../content/records';
 import { requireCourseIds } from './courseReferences';
 
 export function registerTrackRoutes(server: Server): void {
@@ -48,17 +49,9 @@ export function registerTrackRoutes(server: Server): void {
 
 function toAdminTrack(row: Selectable<Tracks>, now: Date): AdminTrack {
   return {
+    ...toTrackFields(row),
     ...toAdminRecord(row),
     ...toPublishingFields(row.publishedAt, now),
-    kind: row.kind,
-    title: row.title,
-    courseIds: row.courseIds,
-    topic: row.topic,
-    week: row.week,
-    cover: row.cover,
-    durationSec: row.durationSec,
-    audioKey: row.audioKey,
-    syntheticVoice: row.syntheticVoice,
     script: row.script,
   };
 }
